@@ -12,10 +12,12 @@ export type NameIndex = {
   /** Keyed by partial names such as "specht", "tit" and "mesange". */
   birdIdsByPartialKey: MultiMap;
   /** One edit leaves a half of a key intact, so only keys that share a half need an edit distance. */
-  keysByHalf: MultiMap;
+  keysByLengthAndHalf: (MultiMap | undefined)[];
 };
 
 const MIN_COMPOUND_SUFFIX_LENGTH = 4;
+/** A transposition spans two characters. */
+const MAX_EDIT_WIDTH = 2;
 
 function addValue(map: MultiMap, key: string, value: string): void {
   const values = map.get(key);
@@ -45,7 +47,8 @@ function getHalves(key: string, keyLength: number): string[] {
 function addName(nameIndex: NameIndex, birdId: string, name: string, source: NameSource): void {
   for (const key of getNameKeys(name)) {
     addValue(nameIndex.birdIdsByKey, key, birdId);
-    for (const half of getHalves(key, key.length)) addValue(nameIndex.keysByHalf, half, key);
+    const keysByHalf = (nameIndex.keysByLengthAndHalf[key.length] ??= new Map());
+    for (const half of getHalves(key, key.length)) addValue(keysByHalf, half, key);
   }
   for (const partialKey of getPartialNames(name, source).flatMap(getNameKeys)) {
     addValue(nameIndex.birdIdsByPartialKey, partialKey, birdId);
@@ -56,7 +59,7 @@ export function createNameIndex(birds: readonly BirdFacts[]): NameIndex {
   const nameIndex: NameIndex = {
     birdIdsByKey: new Map(),
     birdIdsByPartialKey: new Map(),
-    keysByHalf: new Map(),
+    keysByLengthAndHalf: [],
   };
   for (const bird of birds) {
     const names = { ...bird.names, scientific: bird.scientificName };
@@ -75,18 +78,30 @@ export function findPartialBirdIds(key: string, nameIndex: NameIndex): readonly 
   return nameIndex.birdIdsByPartialKey.get(key) ?? [];
 }
 
+function isWithinOneEdit(left: string, right: string): boolean {
+  // The edit distance takes quadratic time, so it runs only on the part between the common affixes.
+  const minLength = Math.min(left.length, right.length);
+  let prefixLength = 0;
+  while (prefixLength < minLength && left[prefixLength] === right[prefixLength]) prefixLength += 1;
+  const suffixLength = Math.max(0, minLength - prefixLength - MAX_EDIT_WIDTH);
+  const trimAffixes = (key: string) => key.slice(prefixLength, key.length - suffixLength);
+  return (
+    left.endsWith(right.slice(right.length - suffixLength)) &&
+    calculateEditDistance(trimAffixes(left), trimAffixes(right)).steps <= 1
+  );
+}
+
 /** Returns the birds with a name within one insertion, deletion, substitution or transposition of `key`. */
 export function findFuzzyBirdIds(key: string, nameIndex: NameIndex): readonly string[] {
-  const candidateKeys = new Set<string>();
-  for (const keyLength of [key.length - 1, key.length, key.length + 1]) {
+  const birdIds: string[] = [];
+  for (let keyLength = key.length - 1; keyLength <= key.length + 1; keyLength += 1) {
+    const keysByHalf = nameIndex.keysByLengthAndHalf[keyLength];
+    if (!keysByHalf) continue;
     for (const half of getHalves(key, keyLength)) {
-      for (const candidateKey of nameIndex.keysByHalf.get(half) ?? []) {
-        if (candidateKey.length === keyLength) candidateKeys.add(candidateKey);
+      for (const candidateKey of keysByHalf.get(half) ?? []) {
+        if (isWithinOneEdit(key, candidateKey)) birdIds.push(...findExactBirdIds(candidateKey, nameIndex));
       }
     }
   }
-  const birdIds = [...candidateKeys]
-    .filter((candidateKey) => calculateEditDistance(key, candidateKey).steps <= 1)
-    .flatMap((candidateKey) => findExactBirdIds(candidateKey, nameIndex));
   return [...new Set(birdIds)];
 }

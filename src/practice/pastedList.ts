@@ -22,38 +22,43 @@ type PastedListResult =
     };
 
 // A line consists of columns, a column of entries, and an entry of a name and its annotations.
-const COLUMN_SEPARATOR = /[\t;|•·]|,(?! )/;
+const COLUMN_SEPARATOR = /[\t;:|•·]|,(?! )/;
 const ENTRY_SEPARATOR = /,| (?:und|and|et|&|\+) /i;
-const ANNOTATION_SEPARATOR = /[,:=/()[\]–—]| - /;
-const TEXT_FROM_FIRST_LETTER = /\p{L}.*/u;
+const ANNOTATION_SEPARATOR = /[,=/()[\]–—]| - /;
+const TEXT_FROM_FIRST_LETTER = /\(?\p{L}.*/u;
 /** A check mark such as "x", or a section letter. */
 const SINGLE_LETTER = /^[a-z]$/;
 
-/** Omits parts without a word, and rejoins a name that `separator` divides: "Tit, Great", "Parus;major". */
-function splitPhrase(phrase: Phrase, separator: RegExp, nameIndex: NameIndex): Phrase[] {
-  const parts: Phrase[] = [];
-  for (const rawText of phrase.text.split(separator)) {
-    const text = TEXT_FROM_FIRST_LETTER.exec(rawText)?.[0].trimEnd();
-    if (text === undefined) continue;
-    const part = text === phrase.text ? phrase : createPhrase(text);
-    if (SINGLE_LETTER.test(part.key)) continue;
+/** Returns the name that a separator divides into `first` and `second`: "Tit, Great", "Parus;major". */
+function joinNameParts(first: Phrase, second: Phrase, { birdIdsByKey }: NameIndex): Phrase | undefined {
+  if (birdIdsByKey.has(second.key)) return undefined;
+  const key = [first.key + second.key, second.key + first.key].find((joinedKey) =>
+    birdIdsByKey.has(joinedKey),
+  );
+  return key === undefined ? undefined : { text: `${first.text} ${second.text}`, key };
+}
 
-    const previous = parts.at(-1);
-    if (previous && nameIndex.birdIdsByKey.has(previous.key + part.key)) {
-      parts[parts.length - 1] = createPhrase(`${previous.text} ${text}`);
-    } else if (previous && nameIndex.birdIdsByKey.has(part.key + previous.key)) {
-      parts[parts.length - 1] = createPhrase(`${text} ${previous.text}`);
-    } else {
-      parts.push(part);
-    }
+/** Splits `text` at `separator` except within a name, and omits parts without a word. */
+function splitPhrases(text: string, separator: RegExp, nameIndex: NameIndex): Phrase[] {
+  const phrases: Phrase[] = [];
+  for (const part of text.split(separator)) {
+    const trimmedPart = TEXT_FROM_FIRST_LETTER.exec(part)?.[0].trimEnd();
+    if (trimmedPart === undefined) continue;
+    const phrase = createPhrase(trimmedPart);
+    if (SINGLE_LETTER.test(phrase.key)) continue;
+
+    const previousPhrase = phrases.at(-1);
+    const joinedPhrase = previousPhrase && joinNameParts(previousPhrase, phrase, nameIndex);
+    if (joinedPhrase) phrases.pop();
+    phrases.push(joinedPhrase ?? phrase);
   }
-  return parts;
+  return phrases;
 }
 
 function matchEntry(entry: Phrase, nameIndex: NameIndex): PhraseMatch[] {
   if (!ANNOTATION_SEPARATOR.test(entry.text)) return matchPhrase(entry, nameIndex);
 
-  const matches = splitPhrase(entry, ANNOTATION_SEPARATOR, nameIndex).flatMap((part) =>
+  const matches = splitPhrases(entry.text, ANNOTATION_SEPARATOR, nameIndex).flatMap((part) =>
     matchPhrase(part, nameIndex),
   );
   const exactMatches = matches.filter((match) => match.isExact);
@@ -65,32 +70,34 @@ function matchEntry(entry: Phrase, nameIndex: NameIndex): PhraseMatch[] {
   return hasFullName ? matches : [mergeMatches(entry, matches)];
 }
 
+/** Detects a group noun followed by text that is no name, as in "Swift, Alpine". */
+function isInvertedName([noun, qualifier]: PhraseMatch[], { birdIdsByPartialKey }: NameIndex): boolean {
+  if (!noun || !qualifier || qualifier.isExact) return false;
+  return birdIdsByPartialKey.has(noun.phrase.key) && !birdIdsByPartialKey.has(qualifier.phrase.key);
+}
+
 function matchColumn(column: Phrase, nameIndex: NameIndex): PhraseMatch[] {
   if (!ENTRY_SEPARATOR.test(column.text)) return matchEntry(column, nameIndex);
 
-  const entries = splitPhrase(column, ENTRY_SEPARATOR, nameIndex);
+  const entries = splitPhrases(column.text, ENTRY_SEPARATOR, nameIndex);
   const matches = entries.flatMap((entry) => matchEntry(entry, nameIndex));
-  const [first, second] = matches;
-  // A partial name and unknown text around a single comma form one entry, as in "Swift, Alpine".
-  const isInvertedName =
-    entries.length === 2 &&
-    column.text.includes(',') &&
-    first !== undefined &&
-    nameIndex.birdIdsByPartialKey.has(first.phrase.key) &&
-    second?.birdIds.length === 0;
-  return isInvertedName ? matchEntry(column, nameIndex) : matches;
+  const hasSingleComma = entries.length === 2 && column.text.includes(',');
+  return hasSingleComma && isInvertedName(matches, nameIndex) ? matchEntry(column, nameIndex) : matches;
 }
 
 /** Omits further names of a matched bird, so that "Amsel (Turdus merula)" is not a duplicate. */
 function matchLine(line: string, nameIndex: NameIndex): PhraseMatch[] {
-  const firstKeyByBirdId = new Map<string | undefined, string>();
-  return splitPhrase(createPhrase(line), COLUMN_SEPARATOR, nameIndex)
-    .flatMap((column) => matchColumn(column, nameIndex))
-    .filter(({ phrase, isExact, birdIds: [birdId] }) => {
-      if (!isExact) return true;
-      if (!firstKeyByBirdId.has(birdId)) firstKeyByBirdId.set(birdId, phrase.key);
-      return firstKeyByBirdId.get(birdId) === phrase.key;
-    });
+  const matches: PhraseMatch[] = [];
+  let lastExactMatch: PhraseMatch | undefined;
+  for (const column of splitPhrases(line, COLUMN_SEPARATOR, nameIndex)) {
+    for (const match of matchColumn(column, nameIndex)) {
+      const isSameBird = match.isExact && match.birdIds[0] === lastExactMatch?.birdIds[0];
+      if (isSameBird && match.phrase.key !== lastExactMatch?.phrase.key) continue;
+      if (match.isExact) lastExactMatch = match;
+      matches.push(match);
+    }
+  }
+  return matches;
 }
 
 /** Only exact names yield `birdIds`. Any other text is returned once, as an ambiguous or unknown entry. */

@@ -9,6 +9,7 @@ export type Phrase = { text: string; key: string };
 export type PhraseMatch = { phrase: Phrase; isExact: boolean; birdIds: readonly string[] };
 
 const MAX_NAME_WORD_COUNT = 5;
+const WORD_SEPARATOR = /[ -]/;
 
 /** The key omits digits, which are numbering or counts. */
 export function createPhrase(text: string): Phrase {
@@ -52,7 +53,7 @@ function countNameWords(words: Phrase[], nameIndex: NameIndex): number {
 /** Matches names that only spaces separate from other text, as in "Amsel Turdus merula". */
 function matchEmbeddedNames(phrase: Phrase, nameIndex: NameIndex): PhraseMatch[] {
   const words = phrase.text
-    .split(' ')
+    .split(WORD_SEPARATOR)
     .map(createPhrase)
     .filter(({ key }) => key !== '');
   const matches: PhraseMatch[] = [];
@@ -65,13 +66,15 @@ function matchEmbeddedNames(phrase: Phrase, nameIndex: NameIndex): PhraseMatch[]
     else matches.push(matchName(joinPhrases(words.slice(index, nameEndIndex)), nameIndex));
   });
 
+  if (matches.length === 0) return [{ phrase, isExact: false, birdIds: [] }];
+
   // "American Robin" and "Magpie Robin" contain catalog names but are other species.
   if (otherWords[0] === words[0] || matches.every((match) => isShortName(match, nameIndex))) {
     return [mergeMatches(phrase, matches)];
   }
   if (otherWords.length === 0) return matches;
 
-  // Other words may be a subspecies ("Corvus corone cornix"), unless a second name confirms the bird.
+  // Trailing words may change the species ("Passer domesticus italiae"), unless a second name confirms it.
   const mergedMatch = mergeMatches(phrase, matches);
   const isConfirmed = matches.length > 1 && mergedMatch.birdIds.length === 1;
   return isConfirmed ? [...matches, matchName(joinPhrases(otherWords), nameIndex)] : [mergedMatch];
@@ -80,7 +83,7 @@ function matchEmbeddedNames(phrase: Phrase, nameIndex: NameIndex): PhraseMatch[]
 /** Matches a phrase that contains no separator other than spaces. */
 export function matchPhrase(phrase: Phrase, nameIndex: NameIndex): PhraseMatch[] {
   const match = matchName(phrase, nameIndex);
-  return match.birdIds.length === 0 && phrase.text.includes(' ')
+  return match.birdIds.length === 0 && WORD_SEPARATOR.test(phrase.text)
     ? matchEmbeddedNames(phrase, nameIndex)
     : [match];
 }
