@@ -1,6 +1,8 @@
 import { types } from 'node:util';
 
 export function getErrorMessage(error: unknown): string {
+  // A failed connection to a host with several addresses is an AggregateError with an empty message.
+  if (error instanceof AggregateError) return error.errors.map(getErrorMessage).join('; ');
   return types.isNativeError(error) ? error.message : String(error);
 }
 

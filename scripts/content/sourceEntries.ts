@@ -10,6 +10,12 @@ export const RECORDING_LIST_NAME = 'recordings.json';
 export const IMAGE_LIST_NAME = 'images.json';
 
 const requiredTextSchema = z.string().trim().min(1, 'Required');
+const optionalUrlSchema = z
+  .string()
+  .trim()
+  .regex(/^(https?:\/\/.+)?$/, 'Expected an http or https URL')
+  .nullish()
+  .transform((url) => url || null);
 const focusSchema = z.number().min(0).max(1).default(0.5);
 
 export const sourceEntrySchema = z.object({
@@ -17,12 +23,7 @@ export const sourceEntrySchema = z.object({
   file: requiredTextSchema,
   author: requiredTextSchema,
   license: requiredTextSchema,
-  sourcePageUrl: z
-    .string()
-    .trim()
-    .regex(/^https?:\/\/\S/, 'Expected an http or https URL')
-    .nullable()
-    .default(null),
+  sourcePageUrl: optionalUrlSchema,
 });
 
 export const sourceRecordingSchema = sourceEntrySchema.extend({

@@ -8,6 +8,7 @@ const NOISE_MARGIN = 24;
 const PEAK_QUANTILE = 0.995;
 /** Ambient noise is strongest below this frequency. */
 const AMBIENT_NOISE_MAX_HZ = 3000;
+const RUMBLE_CUTOFF_HZ = 500;
 
 export type BinLevels = FrequencyBin & {
   /** The power that stationary background noise rarely exceeds. */
@@ -16,8 +17,14 @@ export type BinLevels = FrequencyBin & {
   signalPeak: number;
 };
 
+/** A second-order high-pass response, so that wind and handling noise do not outweigh the bird. */
+function attenuateRumble({ frequencyHz, powers }: FrequencyBin): FrequencyBin {
+  const gain = 1 / (1 + (RUMBLE_CUTOFF_HZ / frequencyHz) ** 4);
+  return { frequencyHz, powers: powers.map((power) => power * gain) };
+}
+
 export function measureBinLevels(bins: FrequencyBin[]): BinLevels[] {
-  const estimates = bins.map((bin) => ({
+  const estimates = bins.map(attenuateRumble).map((bin) => ({
     bin,
     stationaryPower: calculateQuantile(bin.powers, NOISE_QUANTILE),
   }));

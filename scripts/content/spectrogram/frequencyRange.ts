@@ -1,4 +1,3 @@
-import { calculateSum } from '../numbers';
 import { measureBinLevels } from './binLevels';
 import { calculateStft, type StftOptions } from './stft';
 
@@ -14,7 +13,7 @@ const NARROW_RANGES: FrequencyRange[] = [
 const ANALYSIS_FRAMES_PER_SEC = 60;
 /** Keeps the highest notes clear of the upper edge. */
 const USABLE_RANGE_FRACTION = 0.9;
-const MIN_POWER_FRACTION = 0.95;
+const MIN_POWER_FRACTION = 0.975;
 
 /** Returns the narrowest range that contains nearly all of the power above the background noise. */
 export function selectFrequencyRange(samples: Float32Array): FrequencyRange {
