@@ -25,6 +25,11 @@ export function measureSegment({ start, end }: Segment): { length: number; angle
   return { length: Math.hypot(x, y), angle: (Math.atan2(y, x) * 180) / Math.PI };
 }
 
+export function movePoint({ x, y }: Point, angle: number, distance: number): Point {
+  const radians = (angle * Math.PI) / 180;
+  return { x: x + Math.cos(radians) * distance, y: y + Math.sin(radians) * distance };
+}
+
 function interpolatePoint(from: Point, to: Point, fraction: number): Point {
   return { x: from.x + (to.x - from.x) * fraction, y: from.y + (to.y - from.y) * fraction };
 }

@@ -3,6 +3,7 @@ import sharp from 'sharp';
 import {
   type Bounds,
   formatPlacement,
+  movePoint,
   parseSegments,
   type Point,
   sampleFlow,
@@ -17,14 +18,14 @@ import {
   serializeChildren,
 } from './svgDocument';
 
-type Tuft = { center: Point; markup: string };
+type Tuft = { center: Point; tip: Point; markup: string };
 
 /** Four barbs of unit length that fan out along the x axis. */
 const TUFT_PATH =
   'M-.5 0Q0-.07 .55-.03Q0 .03-.5 0M-.45 .03Q0 .03 .5 .09Q0 .12-.45 .03M-.4-.05Q0-.16 .4-.16Q0-.07-.4-.05M-.35 .09Q0 .13 .33 .21Q0 .2-.35 .09';
 /** Shorter tufts get the same density as this length; longer ones are thinned to the same coverage. */
 const MIN_TUFT_LENGTH = 4;
-const MAX_TUFT_DENSITY = 0.8;
+const MAX_TUFT_DENSITY = 0.5;
 /** The shading filters read this far beyond the outline. */
 const COLOR_MAP_PADDING = 40;
 
@@ -57,10 +58,13 @@ async function createTufts(
     if (random() > (MIN_TUFT_LENGTH / length) ** 2) return [];
     const { red, green, blue } = readPixel(center);
     const variation = random() - random();
-    const color = [red, green, blue].map((channel) => Math.round(channel + variation * (9 + channel * 0.03)));
+    const color = [red, green, blue].map((channel) =>
+      Math.round(channel + variation * (11 + channel * 0.04)),
+    );
     const transform = `${formatPlacement(center, angle + (random() - 0.5) * 16)} scale(${length.toFixed(1)})`;
     return {
       center,
+      tip: movePoint(center, angle, length / 3),
       markup: `<path d="${TUFT_PATH}" transform="${transform}" fill="rgb(${color.join()})"/>`,
     };
   });
@@ -80,8 +84,8 @@ async function paintSurface(
   const silhouette = await measurePath(outline);
   const bounds = padBounds(silhouette.bounds, COLOR_MAP_PADDING);
   const colorMap = await renderColorMap(surface, outline, bounds);
-  const tufts = (await createTufts(surface, colorMap, bounds, random)).filter(({ center }) =>
-    silhouette.containsPoint(center),
+  const tufts = (await createTufts(surface, colorMap, bounds, random)).filter(
+    ({ center, tip }) => silhouette.containsPoint(center) && silhouette.containsPoint(tip),
   );
   replaceChildren(
     surface,
@@ -89,7 +93,8 @@ async function paintSurface(
     <image id="${id}" x="${bounds.x}" y="${bounds.y}" width="${bounds.width}" height="${bounds.height}"
       clip-path="url(#${id}Clip)" href="data:image/png;base64,${colorMap.toString('base64')}"/>
     ${joinTufts(tufts)}
-    <g clip-path="url(#${id}Clip)"><g visibility="hidden">${serializeChildren(surface)}</g></g>`,
+    <g id="${id}Crisp" clip-path="url(#${id}Clip)"><g visibility="hidden">${serializeChildren(surface)}</g></g>
+    <style>[visibility="hidden"] [filter] { display: none }</style>`,
   );
   for (const [index, overlap] of overlaps.entries()) {
     const overlapOutline = getRequiredAttribute(overlap, 'data-outline');
@@ -98,7 +103,8 @@ async function paintSurface(
       overlap,
       `<clipPath id="${id}Overlap${index}"><path d="${overlapOutline}"/></clipPath>
       <use href="#${id}" clip-path="url(#${id}Overlap${index})"/>
-      ${joinTufts(tufts.filter(({ center }) => containsPoint(center)))}`,
+      ${joinTufts(tufts.filter(({ center }) => containsPoint(center)))}
+      <use href="#${id}Crisp" clip-path="url(#${id}Overlap${index})"/>`,
     );
   }
 }
