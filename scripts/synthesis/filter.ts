@@ -2,6 +2,9 @@ import { SAMPLE_RATE_HZ, scaleSignal, type Signal } from './signal';
 
 type ComplexArray = { real: Float64Array; imaginary: Float64Array };
 
+/** Zero padding that keeps the ringing of a filter from wrapping around the FFT frame. */
+const RINGING_SAMPLE_COUNT = 1024;
+
 /** Radix-2 Stockham FFT. The length of `input` must be a power of 2. */
 function calculateFft(input: ComplexArray): ComplexArray {
   const size = input.real.length;
@@ -46,11 +49,15 @@ function convertToSignal({ real, imaginary }: ComplexArray, sampleCount: number)
 
 /** Applies a zero-phase filter whose linear gain is `getGain(frequencyHz)`. */
 export function filterSignal(signal: Signal, getGain: (frequencyHz: number) => number): Signal {
-  const { real, imaginary } = convertToSpectrum(signal, 2 * signal.length);
-  const size = real.length;
-  const scaleBin = (value: number, bin: number) =>
-    value * getGain((Math.min(bin, size - bin) * SAMPLE_RATE_HZ) / size);
-  return convertToSignal({ real: real.map(scaleBin), imaginary: imaginary.map(scaleBin) }, signal.length);
+  const spectrum = convertToSpectrum(signal, signal.length + RINGING_SAMPLE_COUNT);
+  const size = spectrum.real.length;
+  const gains = new Float64Array(size / 2 + 1).map((_, bin) => getGain((bin * SAMPLE_RATE_HZ) / size));
+  const scaleBins = (bins: Float64Array) =>
+    bins.map((value, bin) => value * (gains[Math.min(bin, size - bin)] ?? 0));
+  return convertToSignal(
+    { real: scaleBins(spectrum.real), imaginary: scaleBins(spectrum.imaginary) },
+    signal.length,
+  );
 }
 
 /** Returns the convolution with `impulseResponse`, truncated to the length of `signal`. */

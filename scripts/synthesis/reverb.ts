@@ -2,33 +2,36 @@ import seedrandom from 'seedrandom';
 
 import { convolveSignal } from './filter';
 import {
+  addSignal,
   calculateRms,
   convertDbToGain,
   convertMsToSamples,
   createSignal,
   drawDeviation,
   scaleSignal,
+  type Random,
   type Signal,
 } from './signal';
 
-/** Time in which the reflections decay by 60 dB. */
-const DECAY_MS = 650;
-/** Energy of the reflections relative to the direct sound. */
-const REFLECTION_LEVEL_DB = -13;
+/** `decayMs` is the time to fall by 60 dB; `levelDb` is the energy relative to the direct sound. */
+type Reflections = { decayMs: number; levelDb: number };
 
-function createImpulseResponse(): Signal {
-  // A fixed seed gives all birds the same acoustics, so that the reverb identifies none.
-  const random = seedrandom('reverb');
-  const reflections = createSignal(convertMsToSamples(DECAY_MS), (progress) =>
+const EARLY_REFLECTIONS: Reflections = { decayMs: 70, levelDb: -13 };
+const LATE_REFLECTIONS: Reflections = { decayMs: 700, levelDb: -16 };
+
+function createReflections({ decayMs, levelDb }: Reflections, random: Random): Signal {
+  const noise = createSignal(convertMsToSamples(decayMs), (progress) =>
     drawDeviation(random, convertDbToGain(-60 * progress)),
   );
-  const reflectionGain = calculateRms(reflections) * Math.sqrt(reflections.length);
-  const impulseResponse = scaleSignal(reflections, convertDbToGain(REFLECTION_LEVEL_DB) / reflectionGain);
-  impulseResponse[0] = 1;
-  return impulseResponse;
+  return scaleSignal(noise, convertDbToGain(levelDb) / (calculateRms(noise) * Math.sqrt(noise.length)));
 }
 
 /** Adds light, diffuse outdoor reverb without changing the length of `signal`. */
 export function applyReverb(signal: Signal): Signal {
-  return convolveSignal(signal, createImpulseResponse());
+  // A fixed seed gives all birds the same acoustics, so that the reverb identifies none.
+  const random = seedrandom('reverb');
+  const impulseResponse = createReflections(LATE_REFLECTIONS, random);
+  addSignal(impulseResponse, createReflections(EARLY_REFLECTIONS, random), 0);
+  impulseResponse[0] = 1;
+  return convolveSignal(signal, impulseResponse);
 }

@@ -7,6 +7,7 @@ type ScheduledSyllable = { layers: Layer[]; startMs: number; transform: Transfor
 type Schedule = { syllables: ScheduledSyllable[]; durationMs: number };
 type GroupTransform = Transform & { pauseScale: number };
 
+const PAUSE_PATTERN = /^\d+(\.\d+)?$/;
 const IDENTITY_TRANSFORM: GroupTransform = { semitones: 0, gainDb: 0, durationScale: 1, pauseScale: 1 };
 
 /** Returns one transform for each repetition of `group`, combined with that of the enclosing groups. */
@@ -43,6 +44,10 @@ export function scheduleSyllables(
     timeMs += transform.durationScale * Math.max(...layers.map((layer) => layer.delayMs + layer.durationMs));
   }
 
+  function appendPause(pauseMs: number, { pauseScale }: GroupTransform): void {
+    timeMs += pauseMs * pauseScale * (1 + drawDeviation(random, variation.timing));
+  }
+
   function appendReference(name: string, transform: GroupTransform, phrasePath: string[]): void {
     const layers = config.syllables[name];
     const phrase = config.phrases[name];
@@ -54,11 +59,12 @@ export function scheduleSyllables(
   }
 
   function appendSequence(sequence: Sequence, transform: GroupTransform, phrasePath: string[]): void {
-    for (const item of sequence) {
-      if (typeof item === 'number') {
-        timeMs += item * transform.pauseScale * (1 + drawDeviation(random, variation.timing));
-      } else if (typeof item === 'string') {
-        appendReference(item, transform, phrasePath);
+    for (const item of [sequence].flat()) {
+      if (typeof item === 'string') {
+        for (const token of item.split(' ')) {
+          if (PAUSE_PATTERN.test(token)) appendPause(Number(token), transform);
+          else appendReference(token, transform, phrasePath);
+        }
       } else {
         for (const repetitionTransform of getRepetitionTransforms(item, transform)) {
           appendSequence(item.play, repetitionTransform, phrasePath);

@@ -35,7 +35,7 @@ const amplitudeModulationSchema = z.strictObject({
   shape: z.enum(['sine', 'pulse']).default('sine'),
 });
 
-const layerSchema = z.strictObject({
+export const layerSchema = z.strictObject({
   durationMs: z.number().min(2).max(15_000),
   /** Offset from the start of the syllable. */
   delayMs: z.number().min(0).default(0),
@@ -44,7 +44,7 @@ const layerSchema = z.strictObject({
   envelope: createContourSchema(0, 1).default({ 0: 0, 20: 1, 70: 0.9, 100: 0 }),
   /** Fundamental frequency. A layer without it is pure noise. */
   pitchHz: createContourSchema(20, 14_000).optional(),
-  /** Level of each harmonic from the fundamental up. Default: all at 0 dB with `spectrumDb`, else a sine. */
+  /** Level of each harmonic, fundamental first. Default: all at 0 dB with `spectrumDb`, else a whistle. */
   harmonicsDb: z.array(z.number()).min(1).optional(),
   /** Filter gain by frequency in Hz, constant beyond the outer points. Its peaks are the formants. */
   spectrumDb: createPointsSchema(/^(0|[1-9]\d*)$/, 'an integer frequency in Hz', z.number()).optional(),
@@ -78,8 +78,8 @@ export type Group = {
   pauseScale?: Contour;
 };
 
-/** A string is the name of a syllable or phrase, and a number is a pause in milliseconds. */
-export type Sequence = (string | number | Group)[];
+/** A string lists syllable names, phrase names and pauses in milliseconds: `"tea 90 cher 180"`. */
+export type Sequence = string | (string | Group)[];
 
 const groupSchema: z.ZodType<Group> = z.strictObject({
   play: z.lazy(() => sequenceSchema),
@@ -90,7 +90,7 @@ const groupSchema: z.ZodType<Group> = z.strictObject({
   pauseScale: createContourSchema(0, 50).optional(),
 });
 
-const sequenceSchema = z.array(z.union([z.string(), z.number().min(0), groupSchema])).min(1);
+const sequenceSchema = z.union([z.string(), z.array(z.union([z.string(), groupSchema])).min(1)]);
 
 /** Maximum random deviation of each syllable and pause, in both directions. */
 const variationSchema = z.strictObject({

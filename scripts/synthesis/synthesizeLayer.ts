@@ -20,21 +20,22 @@ export type Transform = { semitones: number; gainDb: number; durationScale: numb
 /** Harmonics fade out below the Nyquist frequency, so that a sweep neither aliases nor clicks. */
 const HARMONIC_LIMIT_HZ = 18_000;
 const HARMONIC_FADE_HZ = 2000;
-const MAXIMUM_HARMONIC_COUNT = 200;
+const FLAT_HARMONICS_DB = new Array<number>(200).fill(0);
+const WHISTLE_HARMONICS_DB = [0, -36, -42];
 /** Prevents a click where an envelope does not start or end at 0. */
 const EDGE_FADE_SAMPLE_COUNT = convertMsToSamples(0.5);
 
 function getHarmonicGains({ harmonicsDb, spectrumDb }: Layer): number[] {
-  if (harmonicsDb) return harmonicsDb.map(convertDbToGain);
-  return new Array<number>(spectrumDb ? MAXIMUM_HARMONIC_COUNT : 1).fill(1);
+  const defaultHarmonicsDb = spectrumDb ? FLAT_HARMONICS_DB : WHISTLE_HARMONICS_DB;
+  return (harmonicsDb ?? defaultHarmonicsDb).map(convertDbToGain);
 }
 
 function sumHarmonics(harmonicGains: number[], frequencyHz: number, phase: number): number {
   let sum = 0;
-  for (const [index, gain] of harmonicGains.entries()) {
-    const headroomHz = HARMONIC_LIMIT_HZ - (index + 1) * frequencyHz;
-    if (headroomHz <= 0) break;
-    sum += gain * Math.min(1, headroomHz / HARMONIC_FADE_HZ) * Math.sin((index + 1) * phase);
+  for (let harmonic = 1; harmonic <= harmonicGains.length; harmonic++) {
+    const fadeGain = Math.min(1, (HARMONIC_LIMIT_HZ - harmonic * frequencyHz) / HARMONIC_FADE_HZ);
+    if (fadeGain <= 0) break;
+    sum += (harmonicGains[harmonic - 1] ?? 0) * fadeGain * Math.sin(harmonic * phase);
   }
   return sum;
 }
