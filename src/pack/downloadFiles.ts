@@ -28,7 +28,6 @@ export async function downloadFiles(directoryName: string, options: DownloadOpti
   async function downloadManifestFile(file: ManifestFile) {
     let reportedFileBytes = 0;
     function reportProgress(fileBytes: number) {
-      if (signal.aborted || fileBytes <= reportedFileBytes) return;
       receivedBytes += fileBytes - reportedFileBytes;
       reportedFileBytes = fileBytes;
       onProgress({ receivedBytes, totalBytes });

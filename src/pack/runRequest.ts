@@ -1,6 +1,6 @@
 import { PackError, toPackError } from './packError';
 
-export const STALL_TIMEOUT_MS = 20_000;
+const STALL_TIMEOUT_MS = 20_000;
 
 type RequestControls = {
   signal: AbortSignal;
