@@ -3,54 +3,50 @@ import { fetchResponse, fetchText } from '@/pack/http';
 import { toPackError } from '@/pack/packError';
 import type { FileDownload, PackStore } from '@/pack/packStore';
 
-const DATABASE_NAME = 'pirol-packs';
-const OBJECT_STORE_NAME = 'files';
+const DATABASE_NAME = 'pirol-pack';
+const OBJECT_STORE_NAME = 'directories';
 
-type FileRecord = { directoryName: string; path: string; blob: Blob };
-type FileKey = [directoryName: string, path: string];
+type PackDirectory = { name: string; blobs: Map<string, Blob> };
 
-/** Keeps the pack in IndexedDB for the browser preview, where expo-file-system has no implementation. */
+/**
+ * Keeps the pack in IndexedDB for the browser preview, where expo-file-system has no implementation.
+ * Downloads stay in memory until `moveDirectory` saves them as one record, because a transaction for each
+ * file is slow.
+ */
 export function createBrowserPackStore(): PackStore {
-  let databasePromise: Promise<IDBDatabase> | undefined;
-  /** Object URLs by directory name, then by path. */
-  const objectUrls = new Map<string, Map<string, string>>();
+  const directories = new Map<string, PackDirectory>();
+  const objectUrls = new Map<Blob, string>();
 
-  async function runTransaction<Result>(
-    mode: IDBTransactionMode,
-    createRequest: (files: IDBObjectStore) => IDBRequest<Result>,
-  ): Promise<Result> {
-    databasePromise ??= openDatabase();
-    const transaction = (await databasePromise).transaction(OBJECT_STORE_NAME, mode);
-    const request = createRequest(transaction.objectStore(OBJECT_STORE_NAME));
-    return new Promise((resolve, reject) => {
-      transaction.oncomplete = () => resolve(request.result);
-      transaction.onabort = () => {
-        const { error } = transaction;
-        reject(toPackError(error, error?.name === 'QuotaExceededError' ? 'diskFull' : 'storage'));
-      };
-    });
+  async function findDirectory(name: string): Promise<PackDirectory | undefined> {
+    if (!directories.has(name)) {
+      const directory = await runTransaction<PackDirectory | undefined>('readonly', (records) =>
+        records.get(name),
+      );
+      if (directory) directories.set(name, directory);
+    }
+    return directories.get(name);
   }
 
   async function readBlob(directoryName: string, path: string): Promise<Blob> {
-    const record = await runTransaction<FileRecord | undefined>('readonly', (files) =>
-      files.get([directoryName, path]),
-    );
-    if (!record) throw new Error(`No file at path=${path} in directoryName=${directoryName}`);
-    return record.blob;
+    const blob = (await findDirectory(directoryName))?.blobs.get(path);
+    if (!blob) throw new Error(`No file at path=${path} in directoryName=${directoryName}`);
+    return blob;
   }
 
-  function readDirectory(directoryName: string): Promise<FileRecord[]> {
-    return runTransaction<FileRecord[]>('readonly', (files) => files.getAll(getKeyRange(directoryName)));
+  function revokeObjectUrl(blob: Blob) {
+    const objectUrl = objectUrls.get(blob);
+    if (objectUrl) URL.revokeObjectURL(objectUrl);
+    objectUrls.delete(blob);
   }
 
   return {
     fetchText,
 
     async downloadFile(download) {
-      const { directoryName, path } = download;
-      const record: FileRecord = { directoryName, path, blob: await downloadBlob(download) };
-      download.signal.throwIfAborted();
-      await runTransaction('readwrite', (files) => files.add(record));
+      const { directoryName: name, path } = download;
+      const directory = directories.get(name) ?? { name, blobs: new Map<string, Blob>() };
+      directories.set(name, directory);
+      directory.blobs.set(path, await downloadBlob(download));
     },
 
     async getFreeBytes() {
@@ -67,55 +63,68 @@ export function createBrowserPackStore(): PackStore {
 
     readText: async (directoryName, path) => (await readBlob(directoryName, path)).text(),
 
-    // IndexedDB is asynchronous and getFileUri is not, so the object URLs are created here.
     async findMissingFiles(directoryName, paths) {
-      const records = await readDirectory(directoryName);
-      const previousUrls = objectUrls.get(directoryName);
-      const urls = new Map(
-        records.map(({ path, blob }) => [path, previousUrls?.get(path) ?? URL.createObjectURL(blob)]),
-      );
-      objectUrls.set(directoryName, urls);
-      return paths.filter((path) => !urls.has(path));
+      const directory = await findDirectory(directoryName);
+      return paths.filter((path) => !directory?.blobs.has(path));
     },
 
     async listDirectories() {
-      const keys = (await runTransaction('readonly', (files) => files.getAllKeys())) as FileKey[];
-      return [...new Set(keys.map(([directoryName]) => directoryName))];
+      const savedNames = await runTransaction('readonly', (records) => records.getAllKeys());
+      return [...new Set([...savedNames.map(String), ...directories.keys()])];
     },
 
     async moveDirectory(sourceName, destinationName) {
-      const records = await readDirectory(sourceName);
-      await runTransaction('readwrite', (files) => {
-        for (const record of records) files.add({ ...record, directoryName: destinationName });
-        return files.delete(getKeyRange(sourceName));
+      const source = await findDirectory(sourceName);
+      if (!source) throw new Error(`No directory with sourceName=${sourceName}`);
+      await runTransaction('readwrite', (records) => {
+        records.delete(sourceName);
+        return records.add({ ...source, name: destinationName });
       });
+      directories.delete(sourceName);
     },
 
     async deleteDirectory(directoryName) {
-      await runTransaction('readwrite', (files) => files.delete(getKeyRange(directoryName)));
-      objectUrls.get(directoryName)?.forEach((url) => URL.revokeObjectURL(url));
-      objectUrls.delete(directoryName);
+      await runTransaction('readwrite', (records) => records.delete(directoryName));
+      directories.get(directoryName)?.blobs.forEach(revokeObjectUrl);
+      directories.delete(directoryName);
     },
 
-    // As on a phone, the URI of a missing file fails when it is loaded.
-    getFileUri: (directoryName, path) => objectUrls.get(directoryName)?.get(path) ?? 'about:invalid',
+    getFileUri(directoryName, path) {
+      const blob = directories.get(directoryName)?.blobs.get(path);
+      // As on a phone, the URI of a missing file fails only when it is loaded.
+      if (!blob) return 'about:invalid';
+      const objectUrl = objectUrls.get(blob) ?? URL.createObjectURL(blob);
+      objectUrls.set(blob, objectUrl);
+      return objectUrl;
+    },
   };
 }
 
 function openDatabase(): Promise<IDBDatabase> {
   return new Promise((resolve, reject) => {
     const request = indexedDB.open(DATABASE_NAME);
-    request.onupgradeneeded = () => {
-      request.result.createObjectStore(OBJECT_STORE_NAME, { keyPath: ['directoryName', 'path'] });
-    };
+    request.onupgradeneeded = () => request.result.createObjectStore(OBJECT_STORE_NAME, { keyPath: 'name' });
     request.onsuccess = () => resolve(request.result);
-    request.onerror = () => reject(toPackError(request.error, 'storage'));
+    request.onerror = () => reject(request.error);
   });
 }
 
-/** An array sorts after every string in IndexedDB, so the range covers each path of the directory. */
-function getKeyRange(directoryName: string): IDBKeyRange {
-  return IDBKeyRange.bound([directoryName], [directoryName, []]);
+async function runTransaction<Result>(
+  mode: IDBTransactionMode,
+  createRequest: (records: IDBObjectStore) => IDBRequest<Result>,
+): Promise<Result> {
+  const database = await openDatabase();
+  const transaction = database.transaction(OBJECT_STORE_NAME, mode);
+  const request = createRequest(transaction.objectStore(OBJECT_STORE_NAME));
+  // close() waits for the pending transaction.
+  database.close();
+  return new Promise((resolve, reject) => {
+    transaction.oncomplete = () => resolve(request.result);
+    transaction.onabort = () => {
+      const { error } = transaction;
+      reject(toPackError(error, error?.name === 'QuotaExceededError' ? 'diskFull' : 'storage'));
+    };
+  });
 }
 
 async function downloadBlob({ url, signal, onProgress }: FileDownload): Promise<Blob> {
