@@ -43,7 +43,7 @@ export function createAmplitudeModulator({ rateHz, depth, shape }: Layer['am']):
   return (progress) => 1 - getDepth(progress) * (1 - AM_SHAPES[shape](advancePhase(progress)));
 }
 
-/** The modulator returns a factor within 1 ± `depth` that eases to a new random value `rateHz` times a second. */
+/** The modulator returns a factor within 1 ± `depth` that eases to new random values at `rateHz`. */
 export function createRandomModulator(rateHz: number, depth: Contour, random: Random): Modulator {
   const getDepth = interpolateContour(depth);
   let start = drawDeviation(random);
