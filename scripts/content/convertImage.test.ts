@@ -10,7 +10,6 @@ const ENTRY = {
   label: 'input',
   author: 'Ada',
   license: 'CC0-1.0',
-  sourcePageUrl: null,
 };
 
 const resolvePath = setUpTemporaryDirectory();

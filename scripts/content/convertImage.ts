@@ -10,7 +10,7 @@ import type { SourceImage } from './sourceEntries';
 const MAX_IMAGE_SIZE_PX = 1280;
 const THUMBNAIL_SIZE_PX = 320;
 /** Flat colours and sharp edges show compression artifacts sooner than photos do. */
-const WEBP_QUALITY = { photo: 75, illustration: 88 };
+const WEBP_QUALITY = { photo: 75, illustration: 85 };
 
 /** Returns the largest square within the image whose centre is nearest to the focus point. */
 function calculateSquareRegion(width: number, height: number, { focusX, focusY }: SourceImage): Region {
@@ -47,7 +47,7 @@ export async function convertImage(
     imageOrigin: origin,
     imageCredit: source.author,
     imageLicense: source.license,
-    imageSourceUrl: source.sourcePageUrl,
+    imageSourceUrl: source.sourcePageUrl ?? null,
     imageAspectRatio: Number((width / height).toFixed(4)),
     focusX: source.focusX,
     focusY: source.focusY,

@@ -46,7 +46,7 @@ export function convertRecording(
       origin,
       credit: source.author,
       license: source.license,
-      sourceUrl: source.sourcePageUrl,
+      sourceUrl: source.sourcePageUrl ?? null,
       // Android resource names omit the extension, so the base name must differ from the MP3's.
       spectrogramFile: `${source.birdId}/${baseName}-spectrogram.webp`,
       spectrogramMaxHz: spectrogram.maxHz,

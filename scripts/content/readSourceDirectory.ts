@@ -27,7 +27,12 @@ type SourceContent = Diagnostics & {
   images: Resolved<SourceImage>[];
 };
 
-const rawListSchema = z.array(z.record(z.unknown()));
+/** A spreadsheet export writes an empty cell as null or "". */
+function omitEmptyFields(rawEntry: Record<string, unknown>): Record<string, unknown> {
+  return Object.fromEntries(Object.entries(rawEntry).filter(([, value]) => value !== null && value !== ''));
+}
+
+const rawListSchema = z.array(z.record(z.unknown()).transform(omitEmptyFields));
 const skipFieldsSchema = sourceEntrySchema.pick({ birdId: true, license: true });
 
 function findSkipReason(rawEntry: unknown, birdIds: string[]): string | null {

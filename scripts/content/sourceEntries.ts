@@ -10,20 +10,19 @@ export const RECORDING_LIST_NAME = 'recordings.json';
 export const IMAGE_LIST_NAME = 'images.json';
 
 const requiredTextSchema = z.string().trim().min(1, 'Required');
-const optionalUrlSchema = z
+const webUrlSchema = z
   .string()
   .trim()
-  .regex(/^(https?:\/\/.+)?$/, 'Expected an http or https URL')
-  .nullish()
-  .transform((url) => url || null);
+  .regex(/^https?:\/\/./, 'Expected an http or https URL');
 const focusSchema = z.number().min(0).max(1).default(0.5);
 
 export const sourceEntrySchema = z.object({
   birdId: requiredTextSchema,
   file: requiredTextSchema,
-  author: requiredTextSchema,
+  // A credit copied from a web page can contain line breaks.
+  author: requiredTextSchema.transform((author) => author.replace(/\s+/g, ' ')),
   license: requiredTextSchema,
-  sourcePageUrl: optionalUrlSchema,
+  sourcePageUrl: webUrlSchema.optional(),
 });
 
 export const sourceRecordingSchema = sourceEntrySchema.extend({
