@@ -1,5 +1,5 @@
 import calculateEditDistance from 'damerau-levenshtein';
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 
 import { readBirdFacts } from '../../test/birdFacts';
 import { createNameIndex, findExactBirdIds, findFuzzyBirdIds, findPartialBirdIds } from './nameIndex';

@@ -47,7 +47,7 @@ function getHalves(key: string, keyLength: number): string[] {
 function addName(nameIndex: NameIndex, birdId: string, name: string, source: NameSource): void {
   for (const key of getNameKeys(name)) {
     addValue(nameIndex.birdIdsByKey, key, birdId);
-    const keysByHalf = (nameIndex.keysByLengthAndHalf[key.length] ??= new Map());
+    const keysByHalf = (nameIndex.keysByLengthAndHalf[key.length] ??= new Map<string, string[]>());
     for (const half of getHalves(key, key.length)) addValue(keysByHalf, half, key);
   }
   for (const partialKey of getPartialNames(name, source).flatMap(getNameKeys)) {

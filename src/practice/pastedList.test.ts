@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 
 import { readBirdFacts } from '../../test/birdFacts';
 import fixtures from '../../test/fixtures/birdNames.json';

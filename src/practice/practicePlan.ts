@@ -1,0 +1,62 @@
+import { getMonth } from '@/catalog/months';
+import type { BirdFacts } from '@/catalog/types';
+import { getCalendarDay } from '@/quiz/calendarDay';
+import { shuffleItems, type RandomSource } from '@/quiz/random';
+import type { QuizRound } from '@/quiz/session';
+import type { Schedule } from './schedule';
+
+const MAX_PLANNED_ROUND_COUNT = 16;
+const MAX_NEW_BIRD_COUNT = 3;
+const ROUNDS_PER_NEW_BIRD = 2;
+const MAX_ROUNDS_PER_BIRD = 4;
+/** Rounds between a miss and that bird's return. */
+const REQUEUE_GAP = 2;
+const SECONDS_PER_ROUND = 10;
+const SECONDS_PER_INTRODUCTION = 15;
+
+export type PracticePlan = { reviewBirdIds: string[]; newBirdIds: string[] };
+
+/** Plans about three minutes: the most overdue birds, then as many new birds as still fit. */
+export function planDailyPractice(birds: readonly BirdFacts[], schedule: Schedule, now: Date): PracticePlan {
+  const today = getCalendarDay(now);
+  const month = getMonth(now);
+  const getDueDay = (bird: BirdFacts) => schedule[bird.id]?.dueDay ?? Infinity;
+  const getSeasonRank = (bird: BirdFacts) => {
+    if (bird.singingMonths.includes(month)) return 0;
+    return bird.presentMonths.includes(month) ? 1 : 2;
+  };
+
+  const dueBirds = birds
+    .filter((bird) => getDueDay(bird) <= today)
+    .sort((first, second) => getDueDay(first) - getDueDay(second))
+    .slice(0, MAX_PLANNED_ROUND_COUNT);
+  const newBirdCapacity = Math.floor((MAX_PLANNED_ROUND_COUNT - dueBirds.length) / ROUNDS_PER_NEW_BIRD);
+  const newBirds = birds
+    .filter((bird) => !schedule[bird.id])
+    .sort(
+      (first, second) =>
+        getSeasonRank(first) - getSeasonRank(second) || first.learningOrder - second.learningOrder,
+    )
+    .slice(0, Math.min(MAX_NEW_BIRD_COUNT, newBirdCapacity));
+  return { reviewBirdIds: dueBirds.map((bird) => bird.id), newBirdIds: newBirds.map((bird) => bird.id) };
+}
+
+export function estimateMinutes({ reviewBirdIds, newBirdIds }: PracticePlan): number {
+  const roundCount = reviewBirdIds.length + newBirdIds.length * ROUNDS_PER_NEW_BIRD;
+  const seconds = roundCount * SECONDS_PER_ROUND + newBirdIds.length * SECONDS_PER_INTRODUCTION;
+  return Math.max(1, Math.round(seconds / 60));
+}
+
+export function createTargetQueue(plan: PracticePlan, random: RandomSource): string[] {
+  const newBirdPasses = Array.from({ length: ROUNDS_PER_NEW_BIRD }, () =>
+    shuffleItems(plan.newBirdIds, random),
+  );
+  return [...shuffleItems(plan.reviewBirdIds, random), ...newBirdPasses.flat()];
+}
+
+/** Queues a missed bird again. The limit per bird ends a session in which every answer is wrong. */
+export function requeueBird(targetQueue: string[], birdId: string, rounds: readonly QuizRound[]): string[] {
+  const sessionTargets = [...rounds.flatMap((round) => round.targetBirdIds), ...targetQueue];
+  if (sessionTargets.filter((id) => id === birdId).length >= MAX_ROUNDS_PER_BIRD) return targetQueue;
+  return [...targetQueue.slice(0, REQUEUE_GAP), birdId, ...targetQueue.slice(REQUEUE_GAP)];
+}
