@@ -15,7 +15,7 @@ import { Directory, Paths } from './fakeExpoFileSystem';
 import { createNodePackStore } from './nodePackStore';
 import { buildManifest, buildPackFiles, buildPackMedia, type PackFiles, writePack } from './packBuilders';
 
-jest.mock('expo-file-system', () => jest.requireActual('./fakeExpoFileSystem'));
+jest.mock('expo-file-system', () => jest.requireActual<object>('./fakeExpoFileSystem'));
 jest.mock('expo-crypto', () => ({
   CryptoDigestAlgorithm: { SHA256: 'SHA-256' },
   digest: (algorithm: string, data: BufferSource) => crypto.subtle.digest(algorithm, data),
