@@ -19,8 +19,9 @@ export function createBrowserPackStore(): PackStore {
 
   async function findDirectory(name: string): Promise<PackDirectory | undefined> {
     if (!directories.has(name)) {
-      const directory = await runTransaction<PackDirectory | undefined>('readonly', (records) =>
-        records.get(name),
+      const directory = await runTransaction(
+        'readonly',
+        (records) => records.get(name) as IDBRequest<PackDirectory | undefined>,
       );
       if (directory) directories.set(name, directory);
     }
@@ -105,7 +106,7 @@ function openDatabase(): Promise<IDBDatabase> {
     const request = indexedDB.open(DATABASE_NAME);
     request.onupgradeneeded = () => request.result.createObjectStore(OBJECT_STORE_NAME, { keyPath: 'name' });
     request.onsuccess = () => resolve(request.result);
-    request.onerror = () => reject(request.error);
+    request.onerror = () => reject(new Error(`Failed to open IndexedDB: ${request.error?.message}`));
   });
 }
 

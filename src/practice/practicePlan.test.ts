@@ -49,7 +49,7 @@ describe('a practice session', () => {
   const startPractice = (plan) => new SessionDriver(buildBirds(9)).startSession({ mode: 'practice', plan });
   const listTargets = (driver) => driver.session.rounds.flatMap((round) => round.targetBirdIds);
 
-  it('asks due birds first and each new bird twice', () => {
+  it('asks due birds first and, when it is short, each new bird twice', () => {
     const driver = startPractice({ reviewBirdIds: ['bird-5'], newBirdIds: ['bird-1'] }).finishSession();
 
     expect(listTargets(driver)).toEqual(['bird-5', 'bird-1', 'bird-1']);

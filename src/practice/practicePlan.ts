@@ -5,9 +5,12 @@ import { shuffleItems, type RandomSource } from '@/quiz/random';
 import type { QuizRound } from '@/quiz/session';
 import type { Schedule } from './schedule';
 
-const MAX_PLANNED_ROUND_COUNT = 16;
+const MAX_REVIEW_COUNT = 16;
 const MAX_NEW_BIRD_COUNT = 3;
-const ROUNDS_PER_NEW_BIRD = 2;
+/** A new bird's introduction and question take about as long as this many reviews. */
+const REVIEWS_PER_NEW_BIRD = 2;
+/** With at most this many reviews there is time to ask each new bird twice. */
+const SHORT_PLAN_REVIEW_COUNT = 6;
 const MAX_ROUNDS_PER_BIRD = 4;
 /** Rounds between a miss and that bird's return. */
 const REQUEUE_GAP = 2;
@@ -29,8 +32,8 @@ export function planDailyPractice(birds: readonly BirdFacts[], schedule: Schedul
   const dueBirds = birds
     .filter((bird) => getDueDay(bird) <= today)
     .sort((first, second) => getDueDay(first) - getDueDay(second))
-    .slice(0, MAX_PLANNED_ROUND_COUNT);
-  const newBirdCapacity = Math.floor((MAX_PLANNED_ROUND_COUNT - dueBirds.length) / ROUNDS_PER_NEW_BIRD);
+    .slice(0, MAX_REVIEW_COUNT);
+  const newBirdCapacity = Math.floor((MAX_REVIEW_COUNT - dueBirds.length) / REVIEWS_PER_NEW_BIRD);
   const newBirds = birds
     .filter((bird) => !schedule[bird.id])
     .sort(
@@ -41,17 +44,22 @@ export function planDailyPractice(birds: readonly BirdFacts[], schedule: Schedul
   return { reviewBirdIds: dueBirds.map((bird) => bird.id), newBirdIds: newBirds.map((bird) => bird.id) };
 }
 
-export function estimateMinutes({ reviewBirdIds, newBirdIds }: PracticePlan): number {
-  const roundCount = reviewBirdIds.length + newBirdIds.length * ROUNDS_PER_NEW_BIRD;
+export function estimateMinutes(plan: PracticePlan): number {
+  const { reviewBirdIds, newBirdIds } = plan;
+  const roundCount = reviewBirdIds.length + newBirdIds.length * countNewBirdPasses(plan);
   const seconds = roundCount * SECONDS_PER_ROUND + newBirdIds.length * SECONDS_PER_INTRODUCTION;
   return Math.max(1, Math.round(seconds / 60));
 }
 
 export function createTargetQueue(plan: PracticePlan, random: RandomSource): string[] {
-  const newBirdPasses = Array.from({ length: ROUNDS_PER_NEW_BIRD }, () =>
+  const newBirdPasses = Array.from({ length: countNewBirdPasses(plan) }, () =>
     shuffleItems(plan.newBirdIds, random),
   );
   return [...shuffleItems(plan.reviewBirdIds, random), ...newBirdPasses.flat()];
+}
+
+function countNewBirdPasses(plan: PracticePlan): number {
+  return plan.reviewBirdIds.length <= SHORT_PLAN_REVIEW_COUNT ? 2 : 1;
 }
 
 /** Queues a missed bird again. The limit per bird ends a session in which every answer is wrong. */

@@ -22,7 +22,7 @@ export type Schedule = z.infer<typeof scheduleSchema>;
 type MasteryLevel = 'new' | 'learning' | 'mastered';
 
 // The default retention of 0.9 leaves 46 days after a bird's third correct answer, which is most of a spring.
-const scheduler = fsrs({ request_retention: 0.95, maximum_interval: 180 });
+const scheduler = fsrs({ request_retention: 0.93, maximum_interval: 180 });
 
 export function reviewCard(card: ReviewCard | undefined, isCorrect: boolean, today: number): ReviewCard {
   // Travelling west or resetting the clock can make `today` earlier than the last review.

@@ -1,0 +1,24 @@
+import { FlatList, StyleSheet, type FlatListProps } from 'react-native';
+import { centeredContent, spacing } from '@/theme';
+
+type Props<Item> = FlatListProps<Item> & {
+  /** 'rows' run from edge to edge; 'cards' have margins and gaps. */
+  variant?: 'rows' | 'cards';
+};
+
+/** The virtualized list of a `Screen` with the 'custom' layout. */
+export function List<Item>({ variant = 'rows', ...listProps }: Props<Item>) {
+  return (
+    <FlatList
+      windowSize={5}
+      keyboardShouldPersistTaps="handled"
+      contentContainerStyle={[styles.content, variant === 'cards' && styles.cards]}
+      {...listProps}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  content: { ...centeredContent, flexGrow: 1 },
+  cards: { gap: spacing.sm, padding: spacing.screen },
+});

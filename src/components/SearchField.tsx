@@ -1,0 +1,40 @@
+import { useTranslation } from 'react-i18next';
+import { useCatalog } from '@/context/CatalogContext';
+import { useServices } from '@/context/ServicesContext';
+import { IconButton } from './IconButton';
+import { TextField } from './TextField';
+
+const MAX_QUERY_LENGTH = 100;
+
+type Props = { query: string; resultCount: number; onChange: (query: string) => void };
+
+export function SearchField({ query, resultCount, onChange }: Props) {
+  const { t } = useTranslation();
+  const { birds } = useCatalog();
+  const { screenReader } = useServices();
+  const label = t('search.label', { count: birds.length });
+  return (
+    <TextField
+      role="searchbox"
+      icon="search"
+      label={label}
+      placeholder={label}
+      value={query}
+      maxLength={MAX_QUERY_LENGTH}
+      onChangeText={onChange}
+      onSubmitEditing={() => screenReader.announce(t('common.birdCount', { count: resultCount }))}
+      autoCapitalize="none"
+      enterKeyHint="search"
+      trailingAction={
+        query !== '' && (
+          <IconButton
+            label={t('search.clear')}
+            icon="times-circle"
+            color="textSecondary"
+            onPress={() => onChange('')}
+          />
+        )
+      }
+    />
+  );
+}

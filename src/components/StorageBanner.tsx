@@ -1,0 +1,55 @@
+import { memo, useCallback, useEffect } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import { useIsFocused } from '@react-navigation/native';
+import { useServices } from '@/context/ServicesContext';
+import { useStorage } from '@/context/StorageContext';
+import { useColors } from '@/context/ThemeContext';
+import { useStore } from '@/hooks/useStore';
+import { spacing } from '@/theme';
+import { IconButton } from './IconButton';
+import { Notice } from './Notice';
+import { Row, RowContent } from './Row';
+
+const RETRY_INTERVAL_MS = 10_000;
+
+/** Shown on every screen for as long as changes are not being saved. */
+export const StorageBanner = memo(function StorageBanner() {
+  const { settings, progress, lists } = useStorage();
+  const statuses = [useStore(settings.status), useStore(progress.status), useStore(lists.status)];
+  if (statuses.includes('writeFailed')) return <FailureBanner status="writeFailed" />;
+  return statuses.includes('readFailed') ? <FailureBanner status="readFailed" /> : null;
+});
+
+function FailureBanner({ status }: { status: 'writeFailed' | 'readFailed' }) {
+  const { t } = useTranslation();
+  const colors = useColors();
+  const isFocused = useIsFocused();
+  const { screenReader } = useServices();
+  const { settings, progress, lists } = useStorage();
+  const message = t(`storage.${status}`);
+  const retryWrites = useCallback(
+    () => [settings, progress, lists].forEach((document) => void document.save()),
+    [settings, progress, lists],
+  );
+
+  useEffect(() => {
+    if (!isFocused) return;
+    screenReader.announce(message);
+    const timer = setInterval(retryWrites, RETRY_INTERVAL_MS);
+    return () => clearInterval(timer);
+  }, [isFocused, message, retryWrites, screenReader]);
+
+  return (
+    <Row style={[styles.banner, { backgroundColor: colors.surface }]}>
+      <RowContent>
+        <Notice isError message={message} />
+      </RowContent>
+      {status === 'writeFailed' && <IconButton label={t('common.retry')} icon="redo" onPress={retryWrites} />}
+    </Row>
+  );
+}
+
+const styles = StyleSheet.create({
+  banner: { paddingHorizontal: spacing.screen, paddingVertical: spacing.sm },
+});

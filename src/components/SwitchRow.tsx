@@ -1,0 +1,23 @@
+import { Switch } from 'react-native';
+import { useColors } from '@/context/ThemeContext';
+import { spacing } from '@/theme';
+import { FormRow } from './FormRow';
+
+type Props = { label: string; value: boolean; onChange: (value: boolean) => void };
+
+export function SwitchRow({ label, value, onChange }: Props) {
+  const colors = useColors();
+  return (
+    <FormRow label={label}>
+      <Switch
+        aria-label={label}
+        value={value}
+        onValueChange={onChange}
+        hitSlop={spacing.md}
+        trackColor={{ false: colors.badge, true: colors.primary }}
+        ios_backgroundColor={colors.badge}
+        thumbColor={colors.switchThumb}
+      />
+    </FormRow>
+  );
+}

@@ -1,0 +1,30 @@
+import { ScrollView, StyleSheet, View } from 'react-native';
+import type { Bird } from '@/catalog/types';
+import { useSelectedRecording } from '@/hooks/useSelectedRecording';
+import { spacing } from '@/theme';
+import { BirdFactsSection } from './BirdFactsSection';
+import { BirdHeader } from './BirdHeader';
+import { BirdRecord } from './BirdRecord';
+import { RecordingCard } from './RecordingCard';
+import { SimilarBirds } from './SimilarBirds';
+import { SongDescription } from './SongDescription';
+
+export function InfoTab({ bird, width }: { bird: Bird; width: number }) {
+  const { recording, playRecording } = useSelectedRecording(bird);
+  return (
+    <ScrollView>
+      <BirdHeader bird={bird} recording={recording} width={width} />
+      <View style={styles.content}>
+        <RecordingCard bird={bird} recording={recording} onSelect={playRecording} />
+        <SongDescription bird={bird} />
+        <BirdFactsSection bird={bird} />
+        <SimilarBirds bird={bird} />
+        <BirdRecord birdId={bird.id} />
+      </View>
+    </ScrollView>
+  );
+}
+
+const styles = StyleSheet.create({
+  content: { gap: spacing.screen, padding: spacing.screen, paddingTop: 0 },
+});

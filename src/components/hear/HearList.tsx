@@ -1,0 +1,91 @@
+import { memo, useMemo, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { matchesFilter, NO_FILTER } from '@/catalog/birdFilter';
+import { getSectionLetter } from '@/catalog/collation';
+import type { Bird, Language } from '@/catalog/types';
+import { useCatalog } from '@/context/CatalogContext';
+import { useLanguage } from '@/context/LanguageContext';
+import { spacing } from '@/theme';
+import { EmptyState } from '../EmptyState';
+import { List } from '../List';
+import { SearchField } from '../SearchField';
+import { Text } from '../Text';
+import { HearFilters } from './HearFilters';
+import { HearRow } from './HearRow';
+
+type Props = {
+  selectedBirdId: string | undefined;
+  onSelect: (birdId: string) => void;
+  onOpenDetail: (birdId: string) => void;
+};
+
+export const HearList = memo(function HearList({ selectedBirdId, onSelect, onOpenDetail }: Props) {
+  const { t } = useTranslation();
+  const language = useLanguage();
+  const { searchBirds } = useCatalog();
+  const [query, setQuery] = useState('');
+  const [filter, setFilter] = useState(NO_FILTER);
+
+  const birds = useMemo(
+    () => searchBirds(query).filter((bird) => matchesFilter(bird, filter)),
+    [searchBirds, query, filter],
+  );
+  const isSearching = query.trim() !== '';
+  const items = useMemo(
+    () => (isSearching ? birds : insertSectionLetters(birds, language)),
+    [birds, isSearching, language],
+  );
+
+  function showAllBirds() {
+    setQuery('');
+    setFilter(NO_FILTER);
+  }
+
+  return (
+    <>
+      <View style={styles.search}>
+        <SearchField query={query} resultCount={birds.length} onChange={setQuery} />
+      </View>
+      <HearFilters filter={filter} onChange={setFilter} />
+      <List<Bird | string>
+        data={items}
+        keyExtractor={(item) => (typeof item === 'string' ? item : item.id)}
+        renderItem={({ item }) =>
+          typeof item === 'string' ? (
+            <Text role="heading" variant="heading" color="primary" style={styles.letter}>
+              {item}
+            </Text>
+          ) : (
+            <HearRow
+              bird={item}
+              isSelected={item.id === selectedBirdId}
+              onSelect={onSelect}
+              onOpenDetail={onOpenDetail}
+            />
+          )
+        }
+        ListEmptyComponent={
+          <EmptyState
+            isCompact
+            message={t('search.noResults')}
+            action={{ label: t('search.showAll'), onPress: showAllBirds }}
+          />
+        }
+      />
+    </>
+  );
+});
+
+function insertSectionLetters(birds: readonly Bird[], language: Language): (Bird | string)[] {
+  const letters = birds.map((bird) => getSectionLetter(bird.names[language]));
+  return birds.flatMap((bird, index) => {
+    const letter = letters[index];
+    return letter && letter !== letters[index - 1] ? [letter, bird] : [bird];
+  });
+}
+
+const styles = StyleSheet.create({
+  search: { paddingHorizontal: spacing.screen, paddingTop: spacing.md },
+  letter: { paddingHorizontal: spacing.screen, paddingTop: spacing.sm },
+});

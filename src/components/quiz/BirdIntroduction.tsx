@@ -1,0 +1,31 @@
+import { useEffect } from 'react';
+import type { Bird } from '@/catalog/types';
+import { useMixer } from '@/context/AudioContext';
+import { useServices } from '@/context/ServicesContext';
+import { useSelectedRecording } from '@/hooks/useSelectedRecording';
+import { BirdImageCard } from '../bird/BirdImageCard';
+import { Columns } from '../Columns';
+import { RecordingCard } from '../detail/RecordingCard';
+import { SongDescription } from '../detail/SongDescription';
+
+export function BirdIntroduction({ bird, shouldAutoplay }: { bird: Bird; shouldAutoplay: boolean }) {
+  const mixer = useMixer();
+  const { screenReader } = useServices();
+  const { recording, playRecording } = useSelectedRecording(bird);
+
+  useEffect(() => {
+    if (shouldAutoplay && !screenReader.isEnabled.getState()) mixer.playSolo(bird.recordings[0]);
+  }, [bird, shouldAutoplay, mixer, screenReader]);
+
+  return (
+    <Columns
+      first={<BirdImageCard bird={bird} recording={recording} nameVariant="title" />}
+      second={
+        <>
+          <SongDescription bird={bird} />
+          <RecordingCard bird={bird} recording={recording} onSelect={playRecording} />
+        </>
+      }
+    />
+  );
+}

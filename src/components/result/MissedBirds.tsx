@@ -1,0 +1,65 @@
+import { useNavigation } from '@react-navigation/native';
+import { useTranslation } from 'react-i18next';
+import type { Bird } from '@/catalog/types';
+import { useCatalog } from '@/context/CatalogContext';
+import { useStartSession } from '@/hooks/useStartSession';
+import { findRoundConfusion } from '@/practice/confusionPairs';
+import { collectMissedBirds } from '@/quiz/scoring';
+import { findRoundRecording, type QuizRound, type QuizSession } from '@/quiz/session';
+import { PlayableBirdCard } from '../bird/PlayableBirdCard';
+import { Button } from '../Button';
+import { Card } from '../Card';
+import { FeatureRow } from '../FeatureRow';
+import { Section } from '../Section';
+
+export function MissedBirds({ session }: { session: QuizSession }) {
+  const { t } = useTranslation();
+  const { birdsById } = useCatalog();
+  const startSession = useStartSession('replace');
+  const roundsByBirdId = collectMissedBirds(session);
+
+  if (roundsByBirdId.size === 0) {
+    return (
+      <Card>
+        <FeatureRow icon="check" title={t('result.noneMissed')} text={t('result.noneMissedHint')} />
+      </Card>
+    );
+  }
+  return (
+    <Section title={t('result.missed')}>
+      {[...roundsByBirdId].map(([birdId, round]) => {
+        const bird = birdsById.get(birdId);
+        return bird && <MissedBirdCard key={birdId} bird={bird} round={round} />;
+      })}
+      <Button
+        variant="secondary"
+        icon="headphones"
+        label={t('result.practiseMissed', { count: roundsByBirdId.size })}
+        onPress={() =>
+          startSession({
+            mode: 'practice',
+            plan: { reviewBirdIds: [...roundsByBirdId.keys()], newBirdIds: [] },
+          })
+        }
+      />
+    </Section>
+  );
+}
+
+function MissedBirdCard({ bird, round }: { bird: Bird; round: QuizRound }) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const { birdsById, getBirdName } = useCatalog();
+  const recording = findRoundRecording(round.tracks, bird);
+  const typedNote = round.typedAnswer && t('result.typed', { text: round.typedAnswer });
+  const birdIds = findRoundConfusion(round);
+  if (!birdIds || !birdsById.has(birdIds[1]))
+    return <PlayableBirdCard bird={bird} recording={recording} note={typedNote} />;
+
+  const note = typedNote ?? t('result.chose', { name: getBirdName(birdIds[1]) });
+  const link = {
+    label: `${getBirdName(bird.id)}. ${note}. ${t('compare.title')}`,
+    onPress: () => navigation.navigate('Compare', { birdIds }),
+  };
+  return <PlayableBirdCard bird={bird} recording={recording} note={note} link={link} />;
+}

@@ -1,0 +1,29 @@
+import { useEffect, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useToast } from '@/hooks/useToast';
+import type { PackManager } from '@/pack/PackManager';
+import { createRequiredContext } from './createRequiredContext';
+
+const [PackContext, usePackManager] = createRequiredContext<PackManager>('PackContext');
+export { usePackManager };
+
+type Props = { packManager: PackManager; children: ReactNode };
+
+/** Reports the end of a download on whichever screen is open. */
+export function PackProvider({ packManager, children }: Props) {
+  const { t } = useTranslation();
+  const showToast = useToast();
+
+  useEffect(
+    () =>
+      packManager.download.subscribe(() => {
+        const { status } = packManager.download.getState();
+        if (status === 'installed') showToast(t('pack.installedToast'));
+        if (status === 'failed') showToast(t('pack.failedToast'));
+        if (status === 'upToDate') showToast(t('pack.upToDate'));
+      }),
+    [packManager, showToast, t],
+  );
+
+  return <PackContext value={packManager}>{children}</PackContext>;
+}

@@ -1,0 +1,17 @@
+import { Fraunces_600SemiBold } from '@expo-google-fonts/fraunces/600SemiBold';
+import { SourceSans3_400Regular } from '@expo-google-fonts/source-sans-3/400Regular';
+import { SourceSans3_400Regular_Italic } from '@expo-google-fonts/source-sans-3/400Regular_Italic';
+import { SourceSans3_600SemiBold } from '@expo-google-fonts/source-sans-3/600SemiBold';
+import { useFonts } from 'expo-font';
+import { fonts } from '@/theme';
+
+/** Returns true once loading has ended. After an error, text uses the system font. */
+export function useAppFonts(): boolean {
+  const [isLoaded, error] = useFonts({
+    [fonts.title]: Fraunces_600SemiBold,
+    [fonts.regular]: SourceSans3_400Regular,
+    [fonts.italic]: SourceSans3_400Regular_Italic,
+    [fonts.semiBold]: SourceSans3_600SemiBold,
+  });
+  return isLoaded || error !== null;
+}

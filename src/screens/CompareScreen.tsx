@@ -1,0 +1,68 @@
+import { useTranslation } from 'react-i18next';
+import { resolveBirdIds } from '@/catalog/availability';
+import { findComparisonTip } from '@/catalog/similarBirds';
+import type { Bird } from '@/catalog/types';
+import { PlayableBirdCard } from '@/components/bird/PlayableBirdCard';
+import { Button } from '@/components/Button';
+import { Card, HeroCard } from '@/components/Card';
+import { Columns } from '@/components/Columns';
+import { RecordingCard } from '@/components/detail/RecordingCard';
+import { SongDescription } from '@/components/detail/SongDescription';
+import { Screen } from '@/components/Screen';
+import { Section } from '@/components/Section';
+import { Text } from '@/components/Text';
+import { useCatalog } from '@/context/CatalogContext';
+import { useLanguage } from '@/context/LanguageContext';
+import { useServices } from '@/context/ServicesContext';
+import { useSelectedRecording } from '@/hooks/useSelectedRecording';
+import { useStartSession } from '@/hooks/useStartSession';
+import type { ScreenProps } from '@/navigation/routes';
+import { StyleSheet } from 'react-native';
+
+export function CompareScreen({ route }: ScreenProps<'Compare'>) {
+  const { t } = useTranslation();
+  const language = useLanguage();
+  const startSession = useStartSession();
+  const { birdIds, isInSession = false } = route.params;
+  const comparison = findComparisonTip(useServices().bundledCatalog.comparisonTips, birdIds);
+  const [first, second] = resolveBirdIds(birdIds, useCatalog().birdsById).map((bird) => (
+    <ComparedBird key={bird.id} bird={bird} hasDescription={!comparison} />
+  ));
+
+  return (
+    <Screen
+      title={t('compare.title')}
+      layout="wide"
+      footer={
+        !isInSession && (
+          <Button
+            label={t('compare.drill')}
+            onPress={() => startSession({ mode: 'pairDrill', poolBirdIds: birdIds })}
+          />
+        )
+      }
+    >
+      <HeroCard>
+        <Section title={t('compare.tipTitle')}>
+          <Text>{comparison?.tip[language] ?? t('compare.generalTip')}</Text>
+        </Section>
+      </HeroCard>
+      <Columns first={first} second={second} />
+    </Screen>
+  );
+}
+
+function ComparedBird({ bird, hasDescription }: { bird: Bird; hasDescription: boolean }) {
+  const { recording, playRecording } = useSelectedRecording(bird);
+  return (
+    <>
+      <Card style={styles.card}>
+        <PlayableBirdCard bird={bird} recording={recording} />
+        <RecordingCard bird={bird} recording={recording} onSelect={playRecording} />
+      </Card>
+      {hasDescription && <SongDescription bird={bird} />}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({ card: { gap: 0, padding: 0 } });

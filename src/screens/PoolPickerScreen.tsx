@@ -1,0 +1,26 @@
+import { useTranslation } from 'react-i18next';
+import { Button } from '@/components/Button';
+import { BirdPicker } from '@/components/lists/BirdPicker';
+import { Screen } from '@/components/Screen';
+import { useCatalog } from '@/context/CatalogContext';
+import { useSetting } from '@/hooks/useSetting';
+import type { ScreenProps } from '@/navigation/routes';
+import { selectPoolBirds } from '@/quiz/settings';
+
+export function PoolPickerScreen({ navigation }: ScreenProps<'PoolPicker'>) {
+  const { t } = useTranslation();
+  const { birds } = useCatalog();
+  const [settings, setSettings] = useSetting('quiz');
+  const birdIds = settings.pool === 'all' ? [] : settings.pool;
+  const doneLabel = t('picker.done', { count: selectPoolBirds(birds, birdIds).length });
+
+  return (
+    <Screen
+      title={t('picker.title')}
+      layout="custom"
+      footer={<Button label={doneLabel} onPress={() => navigation.goBack()} />}
+    >
+      <BirdPicker birdIds={birdIds} onChange={(pool) => setSettings({ ...settings, pool })} />
+    </Screen>
+  );
+}

@@ -1,0 +1,29 @@
+import { useTranslation } from 'react-i18next';
+import { HeroCard } from '@/components/Card';
+import { FeatureRow } from '@/components/FeatureRow';
+import { Screen } from '@/components/Screen';
+import { Section } from '@/components/Section';
+import { Text } from '@/components/Text';
+
+const TOPICS = [
+  { key: 'device', icon: 'mobile-alt' },
+  { key: 'wiki', icon: 'book-open' },
+  { key: 'pack', icon: 'download' },
+  { key: 'purchase', icon: 'shopping-bag' },
+] as const;
+
+export function PrivacyScreen() {
+  const { t } = useTranslation();
+  return (
+    <Screen title={t('privacy.title')}>
+      <HeroCard tabIndex={0}>
+        <Section title={t('privacy.headline')}>
+          <Text>{t('privacy.summary')}</Text>
+        </Section>
+      </HeroCard>
+      {TOPICS.map(({ key, icon }) => (
+        <FeatureRow key={key} icon={icon} title={t(`privacy.${key}.title`)} text={t(`privacy.${key}.text`)} />
+      ))}
+    </Screen>
+  );
+}
