@@ -3,8 +3,9 @@ import type { Bird } from '@/catalog/types';
 import type { SessionRequest } from '@/quiz/createSession';
 import { EMPTY_PROGRESS, reduceProgress, type Progress, type ProgressAction } from '@/quiz/progress';
 import type { RandomSource } from '@/quiz/random';
-import { getCurrentRound, type QuizRound, type QuizSession } from '@/quiz/session';
+import type { QuizRound, QuizSession } from '@/quiz/session';
 import { DEFAULT_QUIZ_SETTINGS, type QuizSettings } from '@/quiz/settings';
+import { requireCurrentRound } from './storedState';
 
 /** Plays sessions through the app's reducer, without rendering. */
 export class SessionDriver {
@@ -24,9 +25,7 @@ export class SessionDriver {
   }
 
   get round(): QuizRound {
-    const round = getCurrentRound(this.session);
-    if (!round) throw new Error(`No round at currentRound=${this.session.currentRound}`);
-    return round;
+    return requireCurrentRound(this.progress);
   }
 
   dispatchAction(action: ProgressAction): void {

@@ -1,0 +1,52 @@
+import { fireEvent, screen } from '@testing-library/react-native';
+import { renderApp } from '../app/renderApp';
+import { openBirdDetail, openTile, pressControl } from '../app/userActions';
+
+it('applies the call volume', async () => {
+  const device = await renderApp();
+  await openTile('Settings');
+
+  fireEvent(screen.getByLabelText('Call volume'), 'valueChange', 40);
+  await pressControl('Back');
+  await openTile('Gallery');
+
+  expect(device.playingPlayers).toMatchObject([{ volume: 0.4 }]);
+});
+
+it('credits the files of each bird', async () => {
+  await renderApp();
+  await openTile('Settings');
+
+  await pressControl('Credits and licences');
+
+  expect(screen.getByRole('heading', { name: 'Blackbird' })).toBeVisible();
+  expect(screen.getAllByText(/^Song · (Synthesized voice: Pirol|Recording: .+ · trimmed)/)).not.toHaveLength(
+    0,
+  );
+});
+
+it('says what the Wiki tab contacts', async () => {
+  await renderApp();
+  await openTile('Settings');
+
+  await pressControl('Privacy');
+
+  expect(screen.getByText(/wikipedia\.org/)).toBeVisible();
+});
+
+it('leads from the crash screen to the logged error', async () => {
+  const consoleError = jest.spyOn(console, 'error').mockImplementation(() => {});
+  const ArticleView = () => {
+    throw new Error('Injected render failure');
+  };
+  await renderApp({ services: { ArticleView } });
+  await openBirdDetail('Blackbird');
+  await pressControl('Wiki', 'tab');
+  consoleError.mockRestore();
+
+  await pressControl('Back to Home');
+  await openTile('Settings');
+  await pressControl('Error log');
+
+  expect(screen.getByText('Render failed: Error: Injected render failure')).toBeVisible();
+});
