@@ -4,9 +4,9 @@ import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context';
 import { AppErrorBoundary } from '@/components/AppErrorBoundary';
 import { ToastHost } from '@/components/ToastHost';
-import { AudioProvider } from '@/context/AudioContext';
 import { CatalogProvider } from '@/context/CatalogContext';
 import { LanguageProvider } from '@/context/LanguageContext';
+import { MixerProvider } from '@/context/MixerContext';
 import { PackProvider } from '@/context/PackContext';
 import { ServicesContext } from '@/context/ServicesContext';
 import { StorageContext } from '@/context/StorageContext';
@@ -19,8 +19,8 @@ import type { AppServices } from '@/services/AppServices';
 
 export function App({ services }: { services: AppServices }) {
   const colors = useSystemColors();
-  const areFontsReady = useAppFonts();
   const appData = useAppData(services);
+  const areFontsReady = useAppFonts(appData?.storage.logError);
   if (!appData || !areFontsReady) return null;
 
   return (
@@ -34,9 +34,9 @@ export function App({ services }: { services: AppServices }) {
                 <AppErrorBoundary>
                   <PackProvider packManager={appData.packManager}>
                     <CatalogProvider>
-                      <AudioProvider>
+                      <MixerProvider>
                         <AppNavigator />
-                      </AudioProvider>
+                      </MixerProvider>
                     </CatalogProvider>
                   </PackProvider>
                 </AppErrorBoundary>

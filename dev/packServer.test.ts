@@ -1,7 +1,6 @@
 import { mkdtempSync, rmSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
-
 import { writeFiles } from '../test/pack/packBuilders';
 import { type PackServer, startPackServer } from './packServer';
 

@@ -4,9 +4,7 @@ import { readFile } from 'node:fs/promises';
 import { createServer, type IncomingMessage, type ServerResponse } from 'node:http';
 import type { AddressInfo } from 'node:net';
 import { join } from 'node:path';
-
 import serveStatic from 'serve-static';
-
 import { FAULT_TYPES, type FaultType, sendFault } from './packServer/faults';
 
 const PACK_ROUTE = '/pack';

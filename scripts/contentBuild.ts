@@ -1,5 +1,4 @@
 import { parseArgs } from 'node:util';
-
 import { buildContent, formatBuildSummary } from './content/buildContent';
 import { runCommand } from './content/cli';
 import { PROJECT_DIRECTORIES } from './content/projectDirectories';

@@ -1,5 +1,4 @@
 import { parseArgs } from 'node:util';
-
 import { runCommand } from './content/cli';
 import { downloadSources } from './content/downloadSources';
 import { formatList } from './content/errors';

@@ -1,5 +1,4 @@
 import { parseArgs } from 'node:util';
-
 import { runCommand } from './content/cli';
 import { assertFfmpegInstalled } from './content/ffmpeg';
 import { importFieldMedia } from './content/importFieldMedia';

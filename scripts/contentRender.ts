@@ -1,5 +1,4 @@
 import { parseArgs } from 'node:util';
-
 import { listBirdIds } from './content/birdFacts';
 import { runCommand } from './content/cli';
 import { assertFfmpegInstalled } from './content/ffmpeg';

@@ -1,7 +1,5 @@
 import path from 'node:path';
-
 import type { Sharp } from 'sharp';
-
 import { type BirdDrawing, drawBird } from './illustration/drawBird';
 import { readPlumage } from './illustration/drawingFiles';
 import { drawScene } from './illustration/drawScene';

@@ -1,14 +1,7 @@
-import { readdirSync, readFileSync } from 'node:fs';
-import path from 'node:path';
-
 import type { BirdFacts } from '@/catalog/types';
+import { readBirdFacts } from '../scripts/content/birdFacts';
+import { PROJECT_DIRECTORIES } from '../scripts/content/projectDirectories';
 
-const BIRDS_DIRECTORY = path.join(__dirname, '../content/birds');
-
-/** Reads the facts of all catalog birds, ordered by id. The content build validates the files. */
-export function readBirdFacts(): BirdFacts[] {
-  return readdirSync(BIRDS_DIRECTORY)
-    .filter((fileName) => fileName.endsWith('.json'))
-    .sort()
-    .map((fileName) => JSON.parse(readFileSync(path.join(BIRDS_DIRECTORY, fileName), 'utf8')) as BirdFacts);
+export function readCatalogFacts(): BirdFacts[] {
+  return readBirdFacts(PROJECT_DIRECTORIES.contentDirectory);
 }

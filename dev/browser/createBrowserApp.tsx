@@ -3,6 +3,7 @@ import type { AppServices } from '@/services/AppServices';
 import { createPhoneServices } from '@/services/createPhoneServices';
 import { App } from '../../App';
 import { createDevServices } from '../devServices';
+import { generateCatalog } from '../generateCatalog';
 import { createBrowserPackStore } from './browserPackStore';
 import { createBrowserScreenReader } from './browserScreenReader';
 import { createFailingArticleView } from './FailingArticleView';
@@ -10,14 +11,16 @@ import { createBrowserPlayer, HiddenVideoViews } from './HiddenVideoViews';
 import { IframeArticleView } from './IframeArticleView';
 import { applyFontScale, applySwitchThumbColor } from './phoneAppearance';
 
-/** Takes the query parameters `billing`, `packPort`, `fontScale`, `screenReader` and `articleFault`. */
+/** Takes the query parameters `billing`, `packPort`, `fontScale`, `screenReader`, `birdCount` and `articleFault`. */
 export function createBrowserApp(bundledCatalog: BundledCatalog) {
   const query: Partial<Record<string, string>> = Object.fromEntries(new URLSearchParams(location.search));
   applySwitchThumbColor();
   if (query.fontScale) applyFontScale(Number(query.fontScale));
 
   const services: AppServices = {
-    ...createPhoneServices(bundledCatalog),
+    ...createPhoneServices(
+      query.birdCount ? generateCatalog(bundledCatalog, Number(query.birdCount)) : bundledCatalog,
+    ),
     ...createDevServices(location.hostname, { billingMode: query.billing, packPort: query.packPort }),
     packStore: createBrowserPackStore(),
     createPlayer: createBrowserPlayer,

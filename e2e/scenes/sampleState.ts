@@ -3,7 +3,7 @@ import seedrandom from 'seedrandom';
 import type { BirdList } from '@/practice/birdLists';
 import { planDailyPractice } from '@/practice/practicePlan';
 import type { Progress } from '@/quiz/progress';
-import { readBirdFacts } from '../../test/birdFacts';
+import { readCatalogFacts } from '../../test/birdFacts';
 import { buildBird } from '../../test/builders';
 import { SessionDriver } from '../../test/SessionDriver';
 
@@ -15,7 +15,7 @@ export const SAMPLE_LIST: BirdList = {
 
 /** Six weeks of practice by a learner who improves. */
 export function buildSampleProgress(): Progress {
-  const birds = readBirdFacts().flatMap((facts) =>
+  const birds = readCatalogFacts().flatMap((facts) =>
     facts.edition === 'light' ? buildBird(facts.id, facts) : [],
   );
   const driver = new SessionDriver(birds);
@@ -24,7 +24,7 @@ export function buildSampleProgress(): Progress {
     driver.now = subDays(new Date(), daysAgo);
     driver.startSession({
       mode: 'practice',
-      plan: planDailyPractice(birds, driver.progress.schedule, driver.now),
+      plan: planDailyPractice(birds, driver.progress, driver.now),
     });
     driver.finishSession((round) =>
       random() < 0.85 - daysAgo / 90 ? round.targetBirdIds : round.choiceBirdIds.slice(0, 1),

@@ -4,7 +4,7 @@ import type { Language } from '@/catalog/types';
 import { createI18n } from '@/i18n/createI18n';
 import type { QuizRound } from '@/quiz/session';
 import { DOCUMENTS } from '@/storage/appStorage';
-import { readBirdFacts } from '../../test/birdFacts';
+import { readCatalogFacts } from '../../test/birdFacts';
 import {
   parseStoredProgress,
   requireCurrentRound,
@@ -14,7 +14,7 @@ import {
 
 /** Slightly above the app's double tap interval. */
 const TAP_INTERVAL_MS = 400;
-const BIRD_FACTS = readBirdFacts();
+const BIRD_FACTS = readCatalogFacts();
 
 type Role = Parameters<Page['getByRole']>[0];
 export type OpenOptions = StoredState & { query?: Record<string, string> };

@@ -1,10 +1,7 @@
 import fs from 'node:fs';
 import path from 'node:path';
-
 import { z } from 'zod/v3';
-
 import { type BirdFacts, type ComparisonTip, HABITAT_TAGS } from '@/catalog/types';
-
 import { readJsonFile } from './files';
 
 const birdIdSchema = z.string().regex(/^[a-z]+(-[a-z]+)*$/, 'Expected lowercase words joined by hyphens');

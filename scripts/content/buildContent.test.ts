@@ -1,8 +1,6 @@
 import fs from 'node:fs';
-
 import { mediaIndexSchema } from '@/catalog/mediaIndex';
 import type { BirdFacts } from '@/catalog/types';
-
 import { buildContent, formatBuildSummary } from './buildContent';
 import { readJsonFile, serializeJson, writeFileIfChanged } from './files';
 import { buildBirdFacts, LOCALIZED_TEXT, storeImage, storeRecordings } from './testing/contentBuilders';

@@ -1,9 +1,6 @@
 import path from 'node:path';
-
 import { z } from 'zod/v3';
-
 import type { BirdFacts } from '@/catalog/types';
-
 import { readBirdFacts, readComparisonTips } from './birdFacts';
 import { formatList } from './errors';
 import { readJsonFile } from './files';

@@ -1,6 +1,5 @@
 import fs from 'node:fs';
 import path from 'node:path';
-
 import { readBirdFacts, readComparisonTips } from './birdFacts';
 import { calculateSha256 } from './files';
 import { parseLicense } from './license';

@@ -1,5 +1,4 @@
 import sharp from 'sharp';
-
 import { convertImage } from './convertImage';
 import { createSplitImage, writeImageFile } from './testing/mediaFixtures';
 import { setUpTemporaryDirectory } from './testing/temporaryDirectory';

@@ -1,9 +1,7 @@
 import sharp, { type Region } from 'sharp';
-
-import type { BirdImage } from '@/catalog/mediaIndex';
-
+import type { MediaImageEntry } from '@/catalog/mediaIndex';
+import { clampValue } from '@/clampValue';
 import type { ConvertedMedia } from './mediaDirectory';
-import { clampValue } from './numbers';
 import type { Resolved } from './readSourceDirectory';
 import type { SourceImage } from './sourceEntries';
 
@@ -25,7 +23,7 @@ function calculateSquareRegion(width: number, height: number, { focusX, focusY }
 
 export async function convertImage(
   source: Resolved<SourceImage>,
-  origin: BirdImage['imageOrigin'],
+  origin: MediaImageEntry['imageOrigin'],
 ): Promise<ConvertedMedia> {
   const input = sharp(source.absolutePath, { autoOrient: true }).webp({
     quality: WEBP_QUALITY[origin],
@@ -40,7 +38,7 @@ export async function convertImage(
     .extract(calculateSquareRegion(width, height, source))
     .resize(THUMBNAIL_SIZE_PX);
 
-  const image: BirdImage = {
+  const image: MediaImageEntry = {
     birdId: source.birdId,
     imageFile: `${source.birdId}/image.webp`,
     thumbnailFile: `${source.birdId}/thumbnail.webp`,

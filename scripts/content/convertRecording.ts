@@ -1,8 +1,6 @@
 import fs from 'node:fs';
 import path from 'node:path';
-
 import type { RecordingEntry } from '@/catalog/mediaIndex';
-
 import { encodeNormalizedMp3, extractExcerpt } from './encodeAudio';
 import { decodeSamples } from './ffmpeg';
 import { withTemporaryDirectory } from './files';

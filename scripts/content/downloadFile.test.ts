@@ -1,5 +1,4 @@
 import fs from 'node:fs';
-
 import { downloadFile } from './downloadFile';
 import type { Pin } from './pinnedSources';
 import { setUpFileServer } from './testing/fileServer';

@@ -1,6 +1,5 @@
 import fs from 'node:fs';
 import { types } from 'node:util';
-
 import { calculateSha256 } from './files';
 import type { Pin } from './pinnedSources';
 

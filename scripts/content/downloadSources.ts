@@ -1,6 +1,5 @@
 import fs from 'node:fs';
 import path from 'node:path';
-
 import { downloadFile } from './downloadFile';
 import { type Pin, readPinnedSources } from './pinnedSources';
 import { type ProgressListener, settleWithProgress } from './progress';

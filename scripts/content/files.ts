@@ -2,9 +2,7 @@ import { createHash } from 'node:crypto';
 import fs from 'node:fs';
 import os from 'node:os';
 import path from 'node:path';
-
 import type { z } from 'zod/v3';
-
 import { getErrorMessage } from './errors';
 
 export type Schema<Output> = z.ZodType<Output, z.ZodTypeDef, unknown>;

@@ -1,5 +1,4 @@
 import fs from 'node:fs';
-
 import { formatImportSummary, importMedia } from './importMedia';
 import { readBirdMedia } from './mediaDirectory';
 import type { ProgressListener } from './progress';

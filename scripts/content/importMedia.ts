@@ -1,5 +1,4 @@
 import os from 'node:os';
-
 import { convertImage } from './convertImage';
 import { convertRecording } from './convertRecording';
 import { formatList } from './errors';

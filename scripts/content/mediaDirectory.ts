@@ -1,8 +1,6 @@
 import fs from 'node:fs';
 import path from 'node:path';
-
 import { type MediaIndex, mediaIndexSchema } from '@/catalog/mediaIndex';
-
 import { readJsonFile, removeEntriesExcept, serializeJson, writeFileIfChanged } from './files';
 
 /** Each bird has its own index, so that changes to different birds never touch the same file. */

@@ -1,7 +1,5 @@
 import path from 'node:path';
-
 import { z } from 'zod/v3';
-
 import { readJsonFile } from './files';
 import {
   IMAGE_LIST_NAME,

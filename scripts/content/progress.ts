@@ -1,5 +1,4 @@
 import pMap from 'p-map';
-
 import { getErrorMessage } from './errors';
 
 export type ProgressListener = (completedCount: number, totalCount: number) => void;

@@ -1,5 +1,4 @@
 import fs from 'node:fs';
-
 import { serializeJson, writeFileIfChanged } from './files';
 import { readSourceDirectory } from './readSourceDirectory';
 import { setUpTemporaryDirectory } from './testing/temporaryDirectory';

@@ -1,8 +1,6 @@
 import fs from 'node:fs';
 import path from 'node:path';
-
 import { z } from 'zod/v3';
-
 import { getErrorMessage } from './errors';
 import { calculateSha256, parseValue, readJsonFile, type Schema } from './files';
 import { findLicenseRestriction, parseLicense } from './license';

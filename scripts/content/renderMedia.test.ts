@@ -1,5 +1,4 @@
 import fs from 'node:fs/promises';
-
 import { readBirdMedia } from './mediaDirectory';
 import { renderMedia } from './renderMedia';
 import { createSplitImage, NOTES_EXPRESSION, writeAudioFile } from './testing/mediaFixtures';

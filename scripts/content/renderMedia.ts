@@ -1,7 +1,5 @@
 import path from 'node:path';
-
 import { PROJECT_LICENSE, type RecordingType } from '@/catalog/mediaIndex';
-
 import { formatList } from './errors';
 import { withTemporaryDirectory, writeFileIfChanged } from './files';
 import { importMedia, type ImportSummary } from './importMedia';

@@ -1,8 +1,6 @@
 import fs from 'node:fs';
 import path from 'node:path';
-
 import type { MediaIndex, RecordingEntry, RecordingType } from '@/catalog/mediaIndex';
-
 import { listMediaPaths, mergeMedia, readBirdMedia } from './mediaDirectory';
 
 export type MediaDirectories = {

@@ -1,9 +1,6 @@
 import path from 'node:path';
-
 import { z } from 'zod/v3';
-
 import { RECORDING_TYPES } from '@/catalog/mediaIndex';
-
 import { serializeJson, writeFileIfChanged } from './files';
 
 export const RECORDING_LIST_NAME = 'recordings.json';

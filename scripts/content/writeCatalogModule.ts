@@ -1,7 +1,5 @@
 import path from 'node:path';
-
 import type { BundledCatalog } from '@/catalog/types';
-
 import { writeFileIfChanged } from './files';
 import type { MediaSelection } from './selectMedia';
 

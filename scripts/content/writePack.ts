@@ -1,10 +1,7 @@
 import fs from 'node:fs';
 import path from 'node:path';
-
 import { z } from 'zod/v3';
-
 import { MEDIA_INDEX_PATH } from '@/catalog/mediaIndex';
-
 import {
   calculateSha256,
   readJsonFile,

@@ -1,5 +1,4 @@
 import seedrandom from 'seedrandom';
-
 import { readSvg } from './drawingFiles';
 import { paintFeatherRows } from './featherRows';
 import { type Bounds, parsePoint, type Point } from './geometry';

@@ -1,6 +1,5 @@
 import { readFileSync } from 'node:fs';
 import path from 'node:path';
-
 import { type Plumage, plumageSchema } from './plumageSchema';
 import { parseElement } from './svgDocument';
 

@@ -1,5 +1,4 @@
 import seedrandom from 'seedrandom';
-
 import { paintFeatherRows } from './featherRows';
 import { readTestPixel } from './readTestPixel';
 import { parseElement } from './svgDocument';

@@ -1,5 +1,5 @@
 export type Point = { x: number; y: number };
-export type Segment = { start: Point; end: Point };
+type Segment = { start: Point; end: Point };
 export type Bounds = Point & { width: number; height: number };
 
 /** Parses "x y". */

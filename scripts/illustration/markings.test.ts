@@ -1,5 +1,4 @@
 import seedrandom from 'seedrandom';
-
 import { paintMarkings } from './markings';
 import type { Marking } from './plumageSchema';
 import { readTestPixel } from './readTestPixel';

@@ -1,11 +1,10 @@
 import sharp, { type Sharp } from 'sharp';
-
 import { readSvg } from './drawingFiles';
 import type { Bounds, Point } from './geometry';
 import { serializeChildren } from './svgDocument';
 
 type Rgba = { red: number; green: number; blue: number; alpha: number };
-export type Silhouette = { bounds: Bounds; containsPoint: (point: Point) => boolean };
+type Silhouette = { bounds: Bounds; containsPoint: (point: Point) => boolean };
 
 /** Every coordinate of a body template or a part lies within these bounds. */
 const DRAWING_BOUNDS: Bounds = { x: -300, y: -200, width: 900, height: 800 };

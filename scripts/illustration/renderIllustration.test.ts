@@ -1,5 +1,4 @@
 import sharp from 'sharp';
-
 import { renderIllustration } from './renderIllustration';
 
 it('renders an opaque PNG of 1200×800 pixels', async () => {

@@ -1,7 +1,6 @@
 import seedrandom from 'seedrandom';
-
-import { paintSurfaces } from './surfaces';
 import { readTestPixel } from './readTestPixel';
+import { paintSurfaces } from './surfaces';
 import { parseElement } from './svgDocument';
 
 const root = parseElement(`<svg>

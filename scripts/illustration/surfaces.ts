@@ -1,5 +1,4 @@
 import sharp from 'sharp';
-
 import {
   type Bounds,
   formatPlacement,

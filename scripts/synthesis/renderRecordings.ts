@@ -1,6 +1,5 @@
 import { readFile } from 'node:fs/promises';
 import path from 'node:path';
-
 import { encodeWav } from './encodeWav';
 import { synthesisConfigSchema, type RecordingConfig } from './synthesisConfig';
 import { synthesizeRecording } from './synthesizeRecording';

@@ -1,5 +1,4 @@
 import seedrandom from 'seedrandom';
-
 import { convolveSignal } from './filter';
 import {
   addSignal,

@@ -1,5 +1,4 @@
 import { z } from 'zod/v3';
-
 import type { Contour } from './contour';
 
 function createPointsSchema(keyPattern: RegExp, keyDescription: string, valueSchema: z.ZodNumber) {

@@ -1,6 +1,5 @@
 import seedrandom from 'seedrandom';
 import type { z } from 'zod/v3';
-
 import { calculatePeak, calculateRms, SAMPLE_RATE_HZ, type Signal } from './signal';
 import { layerSchema } from './synthesisConfig';
 import { synthesizeLayer, type Transform } from './synthesizeLayer';

@@ -1,5 +1,4 @@
 import seedrandom from 'seedrandom';
-
 import { applyReverb } from './reverb';
 import { scheduleSyllables } from './scheduleSyllables';
 import { addSignal, calculatePeak, convertMsToSamples, scaleSignal, type Signal } from './signal';

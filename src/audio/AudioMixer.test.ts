@@ -93,6 +93,16 @@ it('keeps playing across the pause that a loop reports', () => {
   expect(listPlayerValues('isPlaying')).toEqual([true, true]);
 });
 
+it('does not take slow buffering for an interruption', () => {
+  playMix();
+
+  players[0].startBuffering();
+  jest.advanceTimersByTime(2000);
+  players[0].finishLoading('ready');
+
+  expect(listPlayerValues('isPlaying')).toEqual([true, true]);
+});
+
 it('pauses a player that starts unrequested', () => {
   playMix();
   mixer.pauseAll();
@@ -119,16 +129,18 @@ it('starts nothing while the app is in the background', () => {
   expect(players).toEqual([]);
 });
 
-it.each(['error', 'stall'])('reports and logs the bird whose load result is %s', (birdId) => {
+it.each(['error', 'stall'])('reports the bird whose load result is %s', (birdId) => {
   playMix(['ready', birdId]);
 
   jest.advanceTimersByTime(8000);
 
   expect(onUnreadable.mock.calls).toEqual([[birdId]]);
-  expect(logError).toHaveBeenCalledWith(
-    `Unreadable recording file=${birdId}/${birdId}-song.mp3`,
-    expect.any(Error),
-  );
+});
+
+it('logs the file of an unreadable recording', () => {
+  playMix(['error']);
+
+  expect(logError).toHaveBeenCalledWith('Unreadable recording file=error/error-song.mp3', expect.any(Error));
 });
 
 it('pauses the mix for a solo', () => {

@@ -19,11 +19,9 @@ type MixRequest = {
 };
 
 /** A `stopped` mix has not started yet or has played to its end. */
-export type MixStatus = 'stopped' | 'playing' | 'paused';
+type MixStatus = 'stopped' | 'playing' | 'paused';
 
-/**
- * Owns all of the app's sound: one solo recording and one mix of up to six, of which only one plays at a time.
- */
+/** Owns all sound: a solo recording and a mix of up to six recordings. The two never play together. */
 export class AudioMixer {
   readonly soloRecording = new Store<Recording | null>(null);
   readonly soloPositionSec = new Store(0);

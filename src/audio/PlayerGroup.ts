@@ -7,7 +7,7 @@ export const POSITION_INTERVAL_SEC = 0.25;
 
 type Track = { player: AudioPlayer; offsetSec: number };
 
-export type PlayerGroupListeners = {
+type PlayerGroupListeners = {
   /** The system paused a player, for a phone call or unplugged headphones. */
   onInterrupt(): void;
   onEnd(): void;
@@ -117,15 +117,24 @@ export class PlayerGroup {
   }
 
   private observePlayback(player: AudioPlayer): void {
+    let isBuffering = false;
+    const scheduleInterruption = () => {
+      const timer = setTimeout(() => {
+        if (isBuffering) scheduleInterruption();
+        else this.listeners.onInterrupt();
+      }, INTERRUPTION_DEBOUNCE_MS);
+      this.interruptionTimers.set(player, timer);
+    };
+
     this.subscriptions.push(
+      player.addListener('statusChange', ({ status }) => {
+        isBuffering = status === 'loading';
+      }),
       player.addListener('playingChange', ({ isPlaying }) => {
         clearTimeout(this.interruptionTimers.get(player));
         // A headset button reaches one player only.
         if (isPlaying && !this.isPlayRequested) player.pause();
-        if (!isPlaying && this.isPlayRequested) {
-          const timer = setTimeout(() => this.listeners.onInterrupt(), INTERRUPTION_DEBOUNCE_MS);
-          this.interruptionTimers.set(player, timer);
-        }
+        if (!isPlaying && this.isPlayRequested) scheduleInterruption();
       }),
       // Native players also report the end of each loop.
       player.addListener('playToEnd', () => {

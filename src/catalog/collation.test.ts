@@ -1,8 +1,8 @@
-import { readBirdFacts } from '../../test/birdFacts';
+import { readCatalogFacts } from '../../test/birdFacts';
 import { getSectionLetter, sortBirdsByName } from './collation';
 
 const BIRD_IDS = ['cuculus-canorus', 'sturnus-vulgaris', 'turdus-merula'];
-const birds = readBirdFacts().filter((bird) => BIRD_IDS.includes(bird.id));
+const birds = readCatalogFacts().filter((bird) => BIRD_IDS.includes(bird.id));
 
 describe('sortBirdsByName', () => {
   it('sorts by the name in the given language', () => {

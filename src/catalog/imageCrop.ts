@@ -1,3 +1,4 @@
+import { clampValue } from '@/clampValue';
 import type { Bird } from './types';
 
 /** A frame this much outside the safe aspect ratios is still filled: a thin blurred margin looks like a defect. */
@@ -32,8 +33,4 @@ export function calculateImageCrop(
 function calculatePosition(focus: number, visibleFraction: number): number {
   if (visibleFraction >= 1) return 50;
   return 100 * clampValue((focus - visibleFraction / 2) / (1 - visibleFraction), 0, 1);
-}
-
-function clampValue(value: number, min: number, max: number): number {
-  return Math.min(max, Math.max(min, value));
 }

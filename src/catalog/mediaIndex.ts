@@ -46,5 +46,5 @@ export const mediaIndexSchema = z.object({
 });
 
 export type RecordingEntry = z.infer<typeof recordingEntrySchema>;
-export type BirdImage = z.infer<typeof birdImageSchema>;
+export type MediaImageEntry = z.infer<typeof birdImageSchema>;
 export type MediaIndex = z.infer<typeof mediaIndexSchema>;

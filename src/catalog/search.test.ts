@@ -1,10 +1,10 @@
-import { readBirdFacts } from '../../test/birdFacts';
+import { readCatalogFacts } from '../../test/birdFacts';
 import fixtures from '../../test/fixtures/birdNames.json';
 import { sortBirdsByName } from './collation';
 import { createBirdSearch } from './search';
 import type { Language } from './types';
 
-const birds = readBirdFacts();
+const birds = readCatalogFacts();
 
 function searchNames(query: string, language: Language): string[] {
   const searchBirds = createBirdSearch(sortBirdsByName(birds, language), language);

@@ -17,7 +17,7 @@ function createSearchKeys(bird: BirdFacts, language: Language): SearchKeys {
   const aliases = [...bird.aliases[language], bird.scientificName, ...bird.aliases.scientific];
   return {
     nameKeys: getNameKeys(name),
-    wordKeys: splitWords(name).slice(1).flatMap(getNameKeys),
+    wordKeys: [...splitWords(name).slice(1), bird.scientificName].flatMap(getNameKeys),
     aliasKeys: aliases.flatMap(getNameKeys),
   };
 }

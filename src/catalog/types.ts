@@ -1,4 +1,4 @@
-import type { BirdImage, MediaIndex, RecordingEntry } from './mediaIndex';
+import type { MediaImageEntry, MediaIndex, RecordingEntry } from './mediaIndex';
 
 export const LANGUAGES = ['de', 'en', 'fr'] as const;
 export type Language = (typeof LANGUAGES)[number];
@@ -32,7 +32,7 @@ export type BirdFacts = {
 export type Recording = RecordingEntry & { localStatus: 'bundled' | 'downloaded' | 'missing' };
 
 /** A playable bird. The first recording is its most characteristic sound. */
-export type Bird = BirdFacts & Omit<BirdImage, 'birdId'> & { recordings: [Recording, ...Recording[]] };
+export type Bird = BirdFacts & Omit<MediaImageEntry, 'birdId'> & { recordings: [Recording, ...Recording[]] };
 
 /** An entry of content/comparisons.json: how to tell two birds apart by ear. */
 export type ComparisonTip = { birdIds: [string, string]; tip: LocalizedText };

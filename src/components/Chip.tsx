@@ -12,6 +12,7 @@ type Props = {
   role?: 'radio' | 'checkbox' | 'button';
   isSelected?: boolean;
   icon?: IconName;
+  isIconOnly?: boolean;
   /** Replaces `label` for a screen reader. */
   spokenLabel?: string;
 };
@@ -22,6 +23,7 @@ export function Chip({
   role = 'radio',
   isSelected = false,
   icon,
+  isIconOnly = false,
   spokenLabel = label,
 }: Props) {
   const colors = useColors();
@@ -38,9 +40,9 @@ export function Chip({
     >
       <View style={[styles.chip, colorStyle]}>
         {icon && (
-          <Icon name={icon} size={label === '' ? 18 : 13} color={isSelected ? 'text' : 'textSecondary'} />
+          <Icon name={icon} size={isIconOnly ? 18 : 13} color={isSelected ? 'text' : 'textSecondary'} />
         )}
-        {label !== '' && (
+        {!isIconOnly && (
           <Text variant={isSelected ? 'bodyStrong' : 'body'} style={styles.label}>
             {label}
           </Text>

@@ -24,7 +24,7 @@ export function Dialog({ title, children, footer, onClose }: Props) {
       supportedOrientations={['portrait', 'portrait-upside-down', 'landscape']}
       onRequestClose={onClose}
     >
-      <View style={[styles.overlay, insetStyle]} onAccessibilityEscape={onClose}>
+      <View style={[styles.overlay, insetStyle]} collapsable={false} onAccessibilityEscape={onClose}>
         <View
           style={[StyleSheet.absoluteFill, { backgroundColor: colors.scrim }]}
           onStartShouldSetResponder={() => true}

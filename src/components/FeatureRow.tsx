@@ -1,7 +1,7 @@
 import { StyleSheet } from 'react-native';
 import { useLayout } from '@/hooks/useLayout';
-import type { IconName } from './iconNames';
 import { IconBadge } from './IconBadge';
+import type { IconName } from './iconNames';
 import { Row, RowContent } from './Row';
 import { Text } from './Text';
 

@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useColors } from '@/context/ThemeContext';
-import { sizes, spacing, type ColorName } from '@/theme';
+import { sizes, spacing } from '@/theme';
 import { IconButton } from './IconButton';
 import { Text } from './Text';
 
@@ -15,13 +15,7 @@ export type HeaderProps = {
   titleRef?: Ref<View>;
 };
 
-export function Header({
-  title,
-  backButton = 'back',
-  headerAction,
-  titleRef,
-  fill = 'header',
-}: HeaderProps & { fill?: ColorName }) {
+export function Header({ title, backButton = 'back', headerAction, titleRef }: HeaderProps) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const colors = useColors();
@@ -29,7 +23,7 @@ export function Header({
   const insetStyle = { paddingTop: insets.top, paddingLeft: insets.left, paddingRight: insets.right };
 
   return (
-    <View style={[styles.header, insetStyle, { backgroundColor: colors[fill] }]}>
+    <View style={[styles.header, insetStyle, { backgroundColor: colors.header }]}>
       <View style={styles.side}>
         {backButton !== 'none' && (
           <IconButton

@@ -1,7 +1,7 @@
 import { useNavigation, usePreventRemove, type NavigationAction } from '@react-navigation/native';
 import { useState } from 'react';
 import { Keyboard } from 'react-native';
-import { useMixer } from '@/context/AudioContext';
+import { useMixer } from '@/context/MixerContext';
 import { ConfirmDialog, type ConfirmTexts } from './ConfirmDialog';
 
 /** The header button, Android Back and the iOS swipe. Other actions are the app's own, after it has saved. */

@@ -1,9 +1,11 @@
-import { FlatList, StyleSheet, type FlatListProps } from 'react-native';
+import type { Ref } from 'react';
+import { FlatList, Keyboard, StyleSheet, type FlatListProps } from 'react-native';
 import { centeredContent, spacing } from '@/theme';
 
 type Props<Item> = FlatListProps<Item> & {
   /** 'rows' run from edge to edge; 'cards' have margins and gaps. */
   variant?: 'rows' | 'cards';
+  ref?: Ref<FlatList<Item>>;
 };
 
 /** The virtualized list of a `Screen` with the 'custom' layout. */
@@ -11,6 +13,7 @@ export function List<Item>({ variant = 'rows', ...listProps }: Props<Item>) {
   return (
     <FlatList
       windowSize={5}
+      onScrollBeginDrag={() => Keyboard.dismiss()}
       keyboardShouldPersistTaps="handled"
       contentContainerStyle={[styles.content, variant === 'cards' && styles.cards]}
       {...listProps}

@@ -2,8 +2,11 @@ import type { ReactNode } from 'react';
 import { KeyboardAvoidingView, ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useColors } from '@/context/ThemeContext';
+import { useIsKeyboardVisible } from '@/hooks/useIsKeyboardVisible';
+import { useLayout } from '@/hooks/useLayout';
 import { centeredContent, sizes, spacing } from '@/theme';
 import { Header, type HeaderProps } from './Header';
+import { getMagicTapProps } from './magicTap';
 import { StorageBanner } from './StorageBanner';
 
 type Props = HeaderProps & {
@@ -28,6 +31,9 @@ export function Screen({
 }: Props) {
   const colors = useColors();
   const insets = useSafeAreaInsets();
+  const { isLandscape, isShort } = useLayout();
+  // On a phone in landscape, the header and the footer would take all the height above the keyboard.
+  const isContentOnly = useIsKeyboardVisible() && isLandscape && isShort;
   const insetStyle = { paddingLeft: insets.left, paddingRight: insets.right, paddingBottom: insets.bottom };
 
   return (
@@ -35,10 +41,10 @@ export function Screen({
     <KeyboardAvoidingView
       behavior="padding"
       keyboardVerticalOffset={-insets.bottom}
-      onMagicTap={onMagicTap}
+      {...getMagicTapProps(onMagicTap)}
       style={[styles.fill, { backgroundColor: colors.background }]}
     >
-      <Header {...headerProps} />
+      {isContentOnly ? <View style={{ height: insets.top }} /> : <Header {...headerProps} />}
       {subheader}
       <View style={[styles.fill, insetStyle]}>
         <StorageBanner />
@@ -52,7 +58,7 @@ export function Screen({
             {children}
           </ScrollView>
         )}
-        {footer && (
+        {footer && !isContentOnly && (
           <View style={[styles.divider, { borderColor: colors.surface }]}>
             <View style={styles.footer}>{footer}</View>
           </View>

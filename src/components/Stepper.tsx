@@ -1,24 +1,16 @@
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { useServices } from '@/context/ServicesContext';
 import { spacing } from '@/theme';
+import { Adjustable, type AdjustableProps } from './Adjustable';
 import { FormRow } from './FormRow';
 import { IconButton } from './IconButton';
 import { Row } from './Row';
 import { Text } from './Text';
 
-const ADJUST_ACTIONS = [{ name: 'increment' }, { name: 'decrement' }];
-
-type Props = { label: string; value: number; min: number; max: number; onChange: (value: number) => void };
-
-export function Stepper({ label, value, min, max, onChange }: Props) {
+export function Stepper({ label, value, min, max, onChange }: AdjustableProps) {
   const { t } = useTranslation();
   const { screenReader } = useServices();
-
-  function adjustValue(actionName: string) {
-    const nextValue = actionName === 'increment' ? value + 1 : value - 1;
-    if (nextValue >= min && nextValue <= max) onChange(nextValue);
-  }
 
   // The system announces an adjustable's value only while it has the focus.
   function changeAndAnnounce(nextValue: number) {
@@ -37,23 +29,11 @@ export function Stepper({ label, value, min, max, onChange }: Props) {
           isDisabled={value <= min}
           onPress={() => changeAndAnnounce(value - 1)}
         />
-        <View
-          accessible
-          // role="slider" does not set the adjustable trait on iOS.
-          accessibilityRole="adjustable"
-          aria-label={label}
-          aria-valuemin={min}
-          aria-valuemax={max}
-          aria-valuenow={value}
-          aria-valuetext={String(value)}
-          accessibilityActions={ADJUST_ACTIONS}
-          onAccessibilityAction={(event) => adjustValue(event.nativeEvent.actionName)}
-          style={styles.value}
-        >
+        <Adjustable label={label} value={value} min={min} max={max} onChange={onChange} style={styles.value}>
           <Text variant="heading" isCentered>
             {value}
           </Text>
-        </View>
+        </Adjustable>
         <IconButton
           label={t('common.increase', { label })}
           icon="plus"

@@ -1,10 +1,10 @@
+import { useIsFocused } from '@react-navigation/native';
 import { memo, useCallback, useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
-import { useIsFocused } from '@react-navigation/native';
-import { useServices } from '@/context/ServicesContext';
 import { useStorage } from '@/context/StorageContext';
 import { useColors } from '@/context/ThemeContext';
+import { useAnnouncement } from '@/hooks/useAnnouncement';
 import { useStore } from '@/hooks/useStore';
 import { spacing } from '@/theme';
 import { IconButton } from './IconButton';
@@ -13,7 +13,7 @@ import { Row, RowContent } from './Row';
 
 const RETRY_INTERVAL_MS = 10_000;
 
-/** Shown on every screen for as long as changes are not being saved. */
+/** Shown below the header for as long as changes are not being saved. */
 export const StorageBanner = memo(function StorageBanner() {
   const { settings, progress, lists } = useStorage();
   const statuses = [useStore(settings.status), useStore(progress.status), useStore(lists.status)];
@@ -25,7 +25,6 @@ function FailureBanner({ status }: { status: 'writeFailed' | 'readFailed' }) {
   const { t } = useTranslation();
   const colors = useColors();
   const isFocused = useIsFocused();
-  const { screenReader } = useServices();
   const { settings, progress, lists } = useStorage();
   const message = t(`storage.${status}`);
   const retryWrites = useCallback(
@@ -33,12 +32,12 @@ function FailureBanner({ status }: { status: 'writeFailed' | 'readFailed' }) {
     [settings, progress, lists],
   );
 
+  useAnnouncement(message);
   useEffect(() => {
     if (!isFocused) return;
-    screenReader.announce(message);
     const timer = setInterval(retryWrites, RETRY_INTERVAL_MS);
     return () => clearInterval(timer);
-  }, [isFocused, message, retryWrites, screenReader]);
+  }, [isFocused, retryWrites]);
 
   return (
     <Row style={[styles.banner, { backgroundColor: colors.surface }]}>

@@ -10,7 +10,8 @@ export function SwitchRow({ label, value, onChange }: Props) {
   return (
     <FormRow label={label}>
       <Switch
-        aria-label={label}
+        // Switch does not pass aria-label on to the native view.
+        accessibilityLabel={label}
         value={value}
         onValueChange={onChange}
         hitSlop={spacing.md}

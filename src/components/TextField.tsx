@@ -1,6 +1,7 @@
 import { useState, type ReactNode } from 'react';
 import { StyleSheet, TextInput, View, type TextInputProps } from 'react-native';
 import { useColors } from '@/context/ThemeContext';
+import { useAnnouncement } from '@/hooks/useAnnouncement';
 import { fonts, radii, sizes, spacing, typography } from '@/theme';
 import { Icon } from './Icon';
 import type { IconName } from './iconNames';
@@ -18,6 +19,7 @@ type Props = Omit<TextInputProps, 'style'> & {
 export function TextField({ label, icon, trailingAction, errorMessage, ...inputProps }: Props) {
   const colors = useColors();
   const [isFocused, setIsFocused] = useState(false);
+  useAnnouncement(errorMessage);
   const focusColor = isFocused ? colors.primary : colors.surface;
   return (
     <View style={styles.field}>

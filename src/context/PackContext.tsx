@@ -1,5 +1,7 @@
+import { useKeepAwake } from 'expo-keep-awake';
 import { useEffect, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useStoreSelector } from '@/hooks/useStore';
 import { useToast } from '@/hooks/useToast';
 import type { PackManager } from '@/pack/PackManager';
 import { createRequiredContext } from './createRequiredContext';
@@ -13,6 +15,7 @@ type Props = { packManager: PackManager; children: ReactNode };
 export function PackProvider({ packManager, children }: Props) {
   const { t } = useTranslation();
   const showToast = useToast();
+  const isDownloading = useStoreSelector(packManager.download, ({ status }) => status === 'downloading');
 
   useEffect(
     () =>
@@ -25,5 +28,16 @@ export function PackProvider({ packManager, children }: Props) {
     [packManager, showToast, t],
   );
 
-  return <PackContext value={packManager}>{children}</PackContext>;
+  return (
+    <PackContext value={packManager}>
+      {children}
+      {isDownloading && <KeepAwake />}
+    </PackContext>
+  );
+}
+
+/** Auto-lock would suspend the app and fail the download. */
+function KeepAwake() {
+  useKeepAwake(undefined, { suppressDeactivateWarnings: true });
+  return null;
 }

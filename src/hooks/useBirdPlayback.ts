@@ -1,10 +1,18 @@
+import { useTranslation } from 'react-i18next';
 import type { Recording } from '@/catalog/types';
-import { useMixer } from '@/context/AudioContext';
+import { useCatalog } from '@/context/CatalogContext';
+import { useMixer } from '@/context/MixerContext';
 import { useStoreSelector } from './useStore';
 
 /** Plays `recording` alone. `isPlaying` is true for any recording of its bird. */
 export function useBirdPlayback(recording: Recording) {
+  const { t } = useTranslation();
+  const name = useCatalog().getBirdName(recording.birdId);
   const mixer = useMixer();
   const isPlaying = useStoreSelector(mixer.soloRecording, (solo) => solo?.birdId === recording.birdId);
-  return { isPlaying, togglePlayback: () => mixer.toggleSolo(recording) };
+  return {
+    isPlaying,
+    playbackLabel: t(isPlaying ? 'audio.stopBird' : 'audio.playBird', { name }),
+    togglePlayback: () => mixer.toggleSolo(recording),
+  };
 }

@@ -2,8 +2,10 @@ import { useRef } from 'react';
 
 const DOUBLE_TAP_MS = 350;
 
+export type DoubleTapGuard = (action: () => void) => void;
+
 /** For a button that another replaces in the same position: the second tap of a double tap is ignored. */
-export function useDoubleTapGuard(): (action: () => void) => void {
+export function useDoubleTapGuard(): DoubleTapGuard {
   const isLocked = useRef(false);
   return (action) => {
     if (isLocked.current) return;

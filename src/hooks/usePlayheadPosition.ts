@@ -2,7 +2,7 @@ import { useEffect } from 'react';
 import { Easing, ReduceMotion, useSharedValue, withTiming, type SharedValue } from 'react-native-reanimated';
 import { POSITION_INTERVAL_SEC } from '@/audio/PlayerGroup';
 import type { Recording } from '@/catalog/types';
-import { useMixer } from '@/context/AudioContext';
+import { useMixer } from '@/context/MixerContext';
 
 /** Longer than the interval, so that a late position event does not stall the playhead. */
 const EXTRAPOLATION_SEC = 2 * POSITION_INTERVAL_SEC;

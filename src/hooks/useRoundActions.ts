@@ -1,32 +1,34 @@
 import { StackActions, useNavigation } from '@react-navigation/native';
 import { notificationAsync, NotificationFeedbackType } from 'expo-haptics';
 import { useTranslation } from 'react-i18next';
-import { useMixer } from '@/context/AudioContext';
 import { useCatalog } from '@/context/CatalogContext';
+import { useMixer } from '@/context/MixerContext';
 import { useServices } from '@/context/ServicesContext';
+import { useStorage } from '@/context/StorageContext';
 import { formatRoundFeedback } from '@/i18n/feedback';
+import { findRoundConfusion } from '@/practice/confusionPairs';
 import { listBirdIdsByOutcome } from '@/quiz/scoring';
 import type { QuizRound } from '@/quiz/session';
-import { useDoubleTapGuard } from './useDoubleTapGuard';
+import { isSelectionRejected } from '@/quiz/sessionReducer';
+import type { DoubleTapGuard } from './useDoubleTapGuard';
 import { useProgressDispatch } from './useProgress';
 import { useStableCallback } from './useStableCallback';
 import { useToast } from './useToast';
 
 /** What the user can do in a multiple-choice round. */
-export function useRoundActions(round: QuizRound) {
+export function useRoundActions(round: QuizRound, runGuarded: DoubleTapGuard) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const mixer = useMixer();
   const { getBirdName } = useCatalog();
   const { screenReader } = useServices();
+  const { logError } = useStorage();
   const dispatch = useProgressDispatch();
   const showToast = useToast();
-  const runGuarded = useDoubleTapGuard();
 
   const selection = { count: round.selectedBirdIds.length, total: round.targetBirdIds.length };
   const canCheck = selection.count === selection.total;
-  const [missedBirdId] = listBirdIdsByOutcome(round, 'missed');
-  const [wrongBirdId] = listBirdIdsByOutcome(round, 'wrong');
+  const confusedBirdIds = findRoundConfusion(round);
 
   function checkRound(selectedBirdIds: string[]) {
     runGuarded(() => {
@@ -36,15 +38,13 @@ export function useRoundActions(round: QuizRound) {
       mixer.releaseMix();
       dispatch({ type: 'checkRound', answer: { selectedBirdIds } });
       screenReader.announce(formatRoundFeedback(checkedRound, getBirdName, t));
-      void notificationAsync(
-        isAllCorrect ? NotificationFeedbackType.Success : NotificationFeedbackType.Error,
-      );
+      const feedbackType = isAllCorrect ? NotificationFeedbackType.Success : NotificationFeedbackType.Error;
+      notificationAsync(feedbackType).catch((error: unknown) => logError('Haptic feedback failed', error));
     });
   }
 
   const toggleAnswer = useStableCallback((birdId: string) => {
-    const isRejected = canCheck && selection.total > 1 && !round.selectedBirdIds.includes(birdId);
-    if (isRejected) showToast(t('play.selectionFull'));
+    if (isSelectionRejected(round, birdId)) showToast(t('play.selectionFull'));
     else dispatch({ type: 'toggleAnswer', birdId });
   });
   const checkSelection = useStableCallback(() => {
@@ -59,12 +59,9 @@ export function useRoundActions(round: QuizRound) {
     skipRound: () => checkRound([]),
     advanceRound: () => runGuarded(() => dispatch({ type: 'advanceRound' })),
     openResult: () => runGuarded(() => navigation.dispatch(StackActions.replace('QuizResult'))),
-    openComparison:
-      missedBirdId && wrongBirdId
-        ? () =>
-            runGuarded(() =>
-              navigation.navigate('Compare', { birdIds: [missedBirdId, wrongBirdId], isInSession: true }),
-            )
-        : null,
+    openComparison: confusedBirdIds
+      ? () =>
+          runGuarded(() => navigation.navigate('Compare', { birdIds: confusedBirdIds, isInSession: true }))
+      : null,
   };
 }

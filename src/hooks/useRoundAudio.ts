@@ -1,7 +1,7 @@
 import { useKeepAwake } from 'expo-keep-awake';
 import { useEffect, useState } from 'react';
-import { useMixer } from '@/context/AudioContext';
 import { useCatalog } from '@/context/CatalogContext';
+import { useMixer } from '@/context/MixerContext';
 import { useServices } from '@/context/ServicesContext';
 import {
   findRoundRecording,
@@ -30,21 +30,26 @@ export function useRoundAudio({ session, round, isResumed, onAutoplay }: Options
   useKeepAwake(undefined, { suppressDeactivateWarnings: true });
 
   const uncheckedTracks = session.rounds.find(({ checked }) => !checked)?.tracks;
-  const isLooping = session.mode !== 'exam';
+
+  const loadTracks = useStableCallback((tracks: QuizRound['tracks']) => {
+    const excludeBird = (birdId: string) => dispatch({ type: 'excludeBird', birdId });
+    const mixTracks = [];
+    for (const { birdId, offsetSec } of tracks) {
+      const bird = birdsById.get(birdId);
+      if (!bird) {
+        // A resumed round can name a bird whose files have since vanished.
+        excludeBird(birdId);
+        return;
+      }
+      mixTracks.push({ recording: findRoundRecording(tracks, bird), offsetSec });
+    }
+    mixer.loadMix({ tracks: mixTracks, isLooping: session.mode !== 'exam', onUnreadable: excludeBird });
+  });
 
   useEffect(() => {
-    if (!uncheckedTracks) return;
-    const excludeBird = (birdId: string) => dispatch({ type: 'excludeBird', birdId });
-    const tracks = [];
-    for (const { birdId, offsetSec } of uncheckedTracks) {
-      const bird = birdsById.get(birdId);
-      // A resumed round can name a bird whose files have since vanished.
-      if (!bird) return excludeBird(birdId);
-      tracks.push({ recording: findRoundRecording(uncheckedTracks, bird), offsetSec });
-    }
-    mixer.loadMix({ tracks, isLooping, onUnreadable: excludeBird });
+    if (uncheckedTracks) loadTracks(uncheckedTracks);
     return () => mixer.releaseMix();
-  }, [uncheckedTracks, isLooping, birdsById, mixer, dispatch]);
+  }, [uncheckedTracks, loadTracks, mixer]);
 
   const isAwaitingAnswer = !round.checked && listPendingIntroductions(session, round).length === 0;
   const autoplayTracks = isAwaitingAnswer && round.index !== resumedRoundIndex ? round.tracks : null;

@@ -1,6 +1,6 @@
 import { useState } from 'react';
 import type { Bird, Recording } from '@/catalog/types';
-import { useMixer } from '@/context/AudioContext';
+import { useMixer } from '@/context/MixerContext';
 import { useStoreSelector } from './useStore';
 
 /** Returns the bird's recording that is playing, else the one selected last, else its first. */

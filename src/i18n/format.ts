@@ -1,8 +1,8 @@
+import type { Month } from 'date-fns';
 import { formatDistanceStrict } from 'date-fns/formatDistanceStrict';
 import { de } from 'date-fns/locale/de';
 import { enUS } from 'date-fns/locale/en-US';
 import { fr } from 'date-fns/locale/fr';
-import type { Month } from 'date-fns';
 import type { TFunction } from 'i18next';
 import { groupMonthRanges, MONTHS } from '@/catalog/months';
 import type { Language } from '@/catalog/types';

@@ -38,7 +38,7 @@ it.each([
 });
 
 it.each([
-  [{}, 'Synthesized voice: Pirol'],
+  [{}, 'Synthesised voice: Pirol'],
   [{ origin: 'field', credit: 'A. Author', license: 'CC-BY-SA-4.0' }, 'Recording: A. Author · CC BY-SA 4.0'],
 ])('credits a recording with %j as "%s"', (overrides, expected) => {
   expect(formatRecordingCredit(buildRecording('robin', overrides), createI18n('en').t)).toBe(expected);

@@ -1,7 +1,7 @@
 import { DefaultTheme, NavigationContainer } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { useLayoutEffect, useMemo, type ReactNode } from 'react';
-import { useMixer } from '@/context/AudioContext';
+import { useMixer } from '@/context/MixerContext';
 import { useColors } from '@/context/ThemeContext';
 import { BirdDetailScreen } from '@/screens/BirdDetailScreen';
 import { CompareScreen } from '@/screens/CompareScreen';

@@ -6,7 +6,7 @@ import { fetchManifest } from './manifest';
 import { PackError, toPackError, type PackErrorCode } from './packError';
 import type { PackStore } from './packStore';
 
-export type DownloadState =
+type DownloadState =
   | { status: 'idle' | 'checking' | 'upToDate' | 'installed' }
   | { status: 'downloading'; receivedBytes: number; totalBytes: number }
   | { status: 'failed'; errorCode: Exclude<PackErrorCode, 'cancelled'> };

@@ -1,5 +1,4 @@
 import pMap from 'p-map';
-
 import { type ManifestFile, type PackManifest, resolvePackUrl, sumFileBytes } from './manifest';
 import { PackError } from './packError';
 import type { FileDownload, PackStore } from './packStore';

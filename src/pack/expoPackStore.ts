@@ -1,6 +1,5 @@
 import { CryptoDigestAlgorithm, digest } from 'expo-crypto';
 import { Directory, File, Paths } from 'expo-file-system';
-
 import { encodeHex } from './encodeHex';
 import { fetchText } from './http';
 import { type PackErrorCode, toPackError } from './packError';
@@ -55,7 +54,11 @@ export function createExpoPackStore(): PackStore {
     async findMissingFiles(directoryName, paths) {
       // info() returns all names of a directory in one call; list() and `exists` need a native object per file.
       const parentPaths = new Set(paths.map((path) => path.slice(0, path.lastIndexOf('/') + 1)));
-      const existingPaths = new Set<string>();
+      // It also sums the sizes of all descendants, so it is not used on the pack's root.
+      parentPaths.delete('');
+      const existingPaths = new Set(
+        paths.filter((path) => !path.includes('/') && getFile(directoryName, path).exists),
+      );
       for (const parentPath of parentPaths) {
         const fileNames = getDirectory(`${directoryName}/${parentPath}`).info().files ?? [];
         for (const fileName of fileNames) existingPaths.add(parentPath + fileName);

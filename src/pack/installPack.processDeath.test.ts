@@ -1,4 +1,3 @@
-import { installUntilProcessDeath } from '../../test/pack/processDeath';
 import {
   enableFakeTimeouts,
   PackFixture,
@@ -6,6 +5,7 @@ import {
   VERSION_1_FILES,
   VERSION_2_FILES,
 } from '../../test/pack/packFixture';
+import { installUntilProcessDeath } from '../../test/pack/processDeath';
 import { removeStaleDirectories } from './installedPack';
 
 // The pack has nine files.

@@ -1,5 +1,4 @@
 import { MEDIA_INDEX_PATH, type MediaIndex } from '@/catalog/mediaIndex';
-
 import { isInstallRunning } from './installLock';
 import { listMediaPaths, readMediaIndex } from './mediaFiles';
 import { toPackError } from './packError';

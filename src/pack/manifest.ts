@@ -1,7 +1,5 @@
 import { z } from 'zod/v3';
-
 import { MEDIA_INDEX_PATH } from '@/catalog/mediaIndex';
-
 import { formatFirstIssue, jsonTextSchema } from './jsonValidation';
 import { PackError } from './packError';
 import type { PackStore } from './packStore';

@@ -1,5 +1,4 @@
 import { MEDIA_INDEX_PATH, type MediaIndex, mediaIndexSchema } from '@/catalog/mediaIndex';
-
 import { jsonTextSchema } from './jsonValidation';
 import type { PackStore } from './packStore';
 

@@ -29,10 +29,12 @@ export function selectDistractors({
   const dissimilarBirds = otherBirds.filter(
     (bird) => bird.family !== target.family && !similarBirds.includes(bird),
   );
-  const familiarBirds = dissimilarBirds.filter((bird) => bird.id in schedule || newBirdIds.includes(bird.id));
+  const introducedBirds = dissimilarBirds.filter(
+    (bird) => bird.id in schedule || newBirdIds.includes(bird.id),
+  );
   const candidates = new Set([
     ...sampleItems(similarBirds, schedule[target.id]?.streak ?? 0, random),
-    ...sampleItems(familiarBirds, DISTRACTOR_COUNT, random),
+    ...sampleItems(introducedBirds, DISTRACTOR_COUNT, random),
     ...sampleItems(dissimilarBirds, DISTRACTOR_COUNT, random),
     ...sampleItems(otherBirds, DISTRACTOR_COUNT, random),
   ]);

@@ -1,10 +1,9 @@
 import calculateEditDistance from 'damerau-levenshtein';
 import * as fc from 'fast-check';
-
-import { readBirdFacts } from '../../test/birdFacts';
+import { readCatalogFacts } from '../../test/birdFacts';
 import { createNameIndex, findExactBirdIds, findFuzzyBirdIds, findPartialBirdIds } from './nameIndex';
 
-const nameIndex = createNameIndex(readBirdFacts());
+const nameIndex = createNameIndex(readCatalogFacts());
 
 describe('createNameIndex', () => {
   it('maps each catalog name and alias to one bird', () => {
@@ -41,6 +40,7 @@ describe('findFuzzyBirdIds', () => {
 
         expect(new Set(findFuzzyBirdIds(editedKey, nameIndex))).toEqual(new Set(expectedBirdIds));
       }),
+      { seed: 1 },
     );
   });
 });

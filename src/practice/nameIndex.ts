@@ -1,5 +1,4 @@
 import calculateEditDistance from 'damerau-levenshtein';
-
 import { getNameKeys, splitWords } from '@/catalog/normalizeName';
 import { LANGUAGES, type BirdFacts } from '@/catalog/types';
 

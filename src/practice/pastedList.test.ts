@@ -1,11 +1,10 @@
 import * as fc from 'fast-check';
-
-import { readBirdFacts } from '../../test/birdFacts';
+import { readCatalogFacts } from '../../test/birdFacts';
 import fixtures from '../../test/fixtures/birdNames.json';
 import { createNameIndex } from './nameIndex';
 import { MAX_PASTED_LENGTH, parsePastedList } from './pastedList';
 
-const birds = readBirdFacts();
+const birds = readCatalogFacts();
 const nameIndex = createNameIndex(birds);
 const EMPTY_RESULT = {
   status: 'parsed',
@@ -66,6 +65,7 @@ describe('parsePastedList', () => {
 
         expect(parseText(text)).toEqual({ ...EMPTY_RESULT, birdIds: selection.map((bird) => bird.id) });
       }),
+      { seed: 1 },
     );
   });
 

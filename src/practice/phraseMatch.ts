@@ -1,5 +1,4 @@
 import { normalizeName } from '@/catalog/normalizeName';
-
 import { findExactBirdIds, findFuzzyBirdIds, findPartialBirdIds, type NameIndex } from './nameIndex';
 
 /** A substring of a pasted list and its lookup key. */

@@ -6,6 +6,10 @@ import { estimateMinutes, planDailyPractice } from './practicePlan';
 const NOW = new Date(2027, 3, 10, 12);
 const TODAY = getCalendarDay(NOW);
 
+function planToday(birds, schedule, stats = {}) {
+  return planDailyPractice(birds, { schedule, stats }, NOW);
+}
+
 function buildDueSchedule(birdCount) {
   return Object.fromEntries(buildBirds(birdCount).map((bird) => [bird.id, buildCard({ dueDay: TODAY })]));
 }
@@ -17,15 +21,11 @@ it('takes due birds, the most overdue first', () => {
     'bird-3': buildCard({ dueDay: TODAY - 5 }),
   };
 
-  expect(planDailyPractice(buildBirds(3), schedule, NOW).reviewBirdIds).toEqual(['bird-3', 'bird-1']);
+  expect(planToday(buildBirds(3), schedule).reviewBirdIds).toEqual(['bird-3', 'bird-1']);
 });
 
 it('takes the three commonest new birds', () => {
-  expect(planDailyPractice(buildBirds(9).reverse(), {}, NOW).newBirdIds).toEqual([
-    'bird-1',
-    'bird-2',
-    'bird-3',
-  ]);
+  expect(planToday(buildBirds(9).reverse(), {}).newBirdIds).toEqual(['bird-1', 'bird-2', 'bird-3']);
 });
 
 it('prefers a bird that sings this month to a commoner silent one', () => {
@@ -34,15 +34,21 @@ it('prefers a bird that sings this month to a commoner silent one', () => {
     buildBird('singing', { learningOrder: 2 }),
   ];
 
-  expect(planDailyPractice(birds, {}, NOW).newBirdIds).toEqual(['singing', 'silent']);
+  expect(planToday(birds, {}).newBirdIds).toEqual(['singing', 'silent']);
+});
+
+it('introduces a due bird that was never identified before other new birds', () => {
+  const plan = planToday(buildBirds(9), { 'bird-9': buildCard() }, { 'bird-9': { played: 1, correct: 0 } });
+
+  expect(plan).toEqual({ reviewBirdIds: [], newBirdIds: ['bird-9', 'bird-1', 'bird-2'] });
 });
 
 it('adds no new birds to a backlog', () => {
-  expect(planDailyPractice(buildBirds(60), buildDueSchedule(40), NOW).newBirdIds).toEqual([]);
+  expect(planToday(buildBirds(60), buildDueSchedule(40)).newBirdIds).toEqual([]);
 });
 
 it.each([6, 10, 40])('plans three minutes with %d birds due', (dueCount) => {
-  expect(estimateMinutes(planDailyPractice(buildBirds(60), buildDueSchedule(dueCount), NOW))).toBe(3);
+  expect(estimateMinutes(planToday(buildBirds(60), buildDueSchedule(dueCount)))).toBe(3);
 });
 
 describe('a practice session', () => {

@@ -3,6 +3,7 @@ import type { BirdFacts } from '@/catalog/types';
 import { getCalendarDay } from '@/quiz/calendarDay';
 import { shuffleItems, type RandomSource } from '@/quiz/random';
 import type { QuizRound } from '@/quiz/session';
+import type { BirdStats } from '@/quiz/statistics';
 import type { Schedule } from './schedule';
 
 const MAX_REVIEW_COUNT = 16;
@@ -19,29 +20,43 @@ const SECONDS_PER_INTRODUCTION = 15;
 
 export type PracticePlan = { reviewBirdIds: string[]; newBirdIds: string[] };
 
-/** Plans about three minutes: the most overdue birds, then as many new birds as still fit. */
-export function planDailyPractice(birds: readonly BirdFacts[], schedule: Schedule, now: Date): PracticePlan {
+/**
+ * Plans about three minutes: the most overdue birds, then as many new birds as still fit.
+ * A due bird that was never identified is introduced like a new one, ahead of the others.
+ */
+export function planDailyPractice(
+  birds: readonly BirdFacts[],
+  { schedule, stats }: { schedule: Schedule; stats: BirdStats },
+  now: Date,
+): PracticePlan {
   const today = getCalendarDay(now);
   const month = getMonth(now);
   const getDueDay = (bird: BirdFacts) => schedule[bird.id]?.dueDay ?? Infinity;
+  const isUnidentified = (bird: BirdFacts) => stats[bird.id]?.correct === 0;
+
+  const dueBirds = birds
+    .filter((bird) => getDueDay(bird) <= today)
+    .sort((first, second) => getDueDay(first) - getDueDay(second));
+  const reviewBirds = dueBirds.filter((bird) => !isUnidentified(bird)).slice(0, MAX_REVIEW_COUNT);
+  const newBirdCapacity = Math.floor((MAX_REVIEW_COUNT - reviewBirds.length) / REVIEWS_PER_NEW_BIRD);
+  const unscheduledBirds = birds.filter((bird) => !schedule[bird.id]);
+  const newBirds = [
+    ...sortByPriority(dueBirds.filter(isUnidentified), month),
+    ...sortByPriority(unscheduledBirds, month),
+  ].slice(0, Math.min(MAX_NEW_BIRD_COUNT, newBirdCapacity));
+  return { reviewBirdIds: reviewBirds.map((bird) => bird.id), newBirdIds: newBirds.map((bird) => bird.id) };
+}
+
+/** Sorts birds that sing in `month` first, then those present in it, each group by `learningOrder`. */
+function sortByPriority(birds: BirdFacts[], month: number): BirdFacts[] {
   const getSeasonRank = (bird: BirdFacts) => {
     if (bird.singingMonths.includes(month)) return 0;
     return bird.presentMonths.includes(month) ? 1 : 2;
   };
-
-  const dueBirds = birds
-    .filter((bird) => getDueDay(bird) <= today)
-    .sort((first, second) => getDueDay(first) - getDueDay(second))
-    .slice(0, MAX_REVIEW_COUNT);
-  const newBirdCapacity = Math.floor((MAX_REVIEW_COUNT - dueBirds.length) / REVIEWS_PER_NEW_BIRD);
-  const newBirds = birds
-    .filter((bird) => !schedule[bird.id])
-    .sort(
-      (first, second) =>
-        getSeasonRank(first) - getSeasonRank(second) || first.learningOrder - second.learningOrder,
-    )
-    .slice(0, Math.min(MAX_NEW_BIRD_COUNT, newBirdCapacity));
-  return { reviewBirdIds: dueBirds.map((bird) => bird.id), newBirdIds: newBirds.map((bird) => bird.id) };
+  return [...birds].sort(
+    (first, second) =>
+      getSeasonRank(first) - getSeasonRank(second) || first.learningOrder - second.learningOrder,
+  );
 }
 
 export function estimateMinutes(plan: PracticePlan): number {
@@ -52,10 +67,12 @@ export function estimateMinutes(plan: PracticePlan): number {
 }
 
 export function createTargetQueue(plan: PracticePlan, random: RandomSource): string[] {
-  const newBirdPasses = Array.from({ length: countNewBirdPasses(plan) }, () =>
-    shuffleItems(plan.newBirdIds, random),
-  );
-  return [...shuffleItems(plan.reviewBirdIds, random), ...newBirdPasses.flat()];
+  const firstPass = [...shuffleItems(plan.reviewBirdIds, random), ...shuffleItems(plan.newBirdIds, random)];
+  if (countNewBirdPasses(plan) === 1) return firstPass;
+  const secondPass = shuffleItems(plan.newBirdIds, random);
+  // Avoids the same bird twice in a row.
+  if (secondPass[0] === firstPass.at(-1)) secondPass.reverse();
+  return [...firstPass, ...secondPass];
 }
 
 function countNewBirdPasses(plan: PracticePlan): number {

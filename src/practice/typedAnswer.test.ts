@@ -1,9 +1,9 @@
-import { readBirdFacts } from '../../test/birdFacts';
+import { readCatalogFacts } from '../../test/birdFacts';
 import fixtures from '../../test/fixtures/birdNames.json';
 import { createNameIndex } from './nameIndex';
 import { matchTypedAnswer } from './typedAnswer';
 
-const nameIndex = createNameIndex(readBirdFacts());
+const nameIndex = createNameIndex(readCatalogFacts());
 
 describe('matchTypedAnswer', () => {
   it.each(fixtures.typedAnswers)('grades "$text" for $targetBirdId as $expectedCorrect', (fixture) => {

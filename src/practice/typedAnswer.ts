@@ -1,5 +1,4 @@
 import { normalizeName } from '@/catalog/normalizeName';
-
 import { findExactBirdIds, findFuzzyBirdIds, findPartialBirdIds, type NameIndex } from './nameIndex';
 
 type TypedAnswerMatch = {

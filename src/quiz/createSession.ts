@@ -1,5 +1,5 @@
 import { createTargetQueue, type PracticePlan } from '@/practice/practicePlan';
-import { createId, shuffleItems } from './random';
+import { createId, sampleItems } from './random';
 import { appendNextRound, type RoundContext } from './roundGeneration';
 import type { BaseSession, QuizSession } from './session';
 import type { QuizSettings } from './settings';
@@ -7,7 +7,7 @@ import type { QuizSettings } from './settings';
 export type SessionRequest =
   | { mode: 'quiz'; poolBirdIds: string[]; settings: QuizSettings }
   | { mode: 'pairDrill'; poolBirdIds: string[] }
-  | { mode: 'exam'; poolBirdIds: string[] }
+  | { mode: 'exam'; poolBirdIds: string[]; questionCount: number }
   | { mode: 'practice'; plan: PracticePlan };
 
 /** Creates a session with its first round. */
@@ -30,7 +30,7 @@ export function createSession(request: SessionRequest, context: RoundContext, no
       return appendNextRound({ ...base, ...request }, context);
     case 'exam':
       return appendNextRound(
-        { ...base, ...request, targetQueue: shuffleItems(request.poolBirdIds, random) },
+        { ...base, ...request, targetQueue: sampleItems(request.poolBirdIds, request.questionCount, random) },
         context,
       );
     case 'practice': {
@@ -48,7 +48,7 @@ export function createSession(request: SessionRequest, context: RoundContext, no
 /** Returns the request for another session with the same birds and settings. */
 export function createRepeatRequest(session: Exclude<QuizSession, { mode: 'practice' }>): SessionRequest {
   const { poolBirdIds } = session;
-  return session.mode === 'quiz'
-    ? { mode: 'quiz', poolBirdIds, settings: session.settings }
-    : { mode: session.mode, poolBirdIds };
+  if (session.mode === 'quiz') return { mode: 'quiz', poolBirdIds, settings: session.settings };
+  if (session.mode === 'exam') return { mode: 'exam', poolBirdIds, questionCount: session.questionCount };
+  return { mode: 'pairDrill', poolBirdIds };
 }

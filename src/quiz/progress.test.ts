@@ -15,7 +15,11 @@ describe('the schedule', () => {
   });
 
   it('is fed by an exam', () => {
-    const driver = new SessionDriver(buildBirds(4)).startSession({ mode: 'exam', poolBirdIds: ['bird-3'] });
+    const driver = new SessionDriver(buildBirds(4)).startSession({
+      mode: 'exam',
+      poolBirdIds: ['bird-3'],
+      questionCount: 1,
+    });
 
     expect(Object.keys(driver.finishSession().progress.schedule)).toEqual(['bird-3']);
   });

@@ -30,16 +30,16 @@ export const EMPTY_PROGRESS: Progress = {
   confusions: [],
 };
 
-/** Replaces the round's selection, for "I don't know" and for a typed exam answer. */
+/** `selectedBirdIds` is empty for "I don't know". */
 type RoundAnswer = Pick<QuizRound, 'selectedBirdIds' | 'typedAnswer'>;
 
 export type ProgressAction =
   | SessionAction
   | { type: 'startSession'; request: SessionRequest }
-  | { type: 'checkRound'; answer?: RoundAnswer }
+  | { type: 'checkRound'; answer: RoundAnswer }
   | { type: 'resetProgress' };
 
-export type ProgressEnvironment = Pick<RoundContext, 'birdsById' | 'random'> & { now: Date };
+type ProgressEnvironment = Pick<RoundContext, 'birdsById' | 'random'> & { now: Date };
 
 /** Returns `progress` itself when the action does not apply in its state. */
 export function reduceProgress(
@@ -62,11 +62,7 @@ export function reduceProgress(
   }
 }
 
-function checkRound(
-  progress: Progress,
-  answer: RoundAnswer | undefined,
-  environment: ProgressEnvironment,
-): Progress {
+function checkRound(progress: Progress, answer: RoundAnswer, environment: ProgressEnvironment): Progress {
   if (progress.session?.state !== 'running') return progress;
   const currentRound = getCurrentRound(progress.session);
   if (!currentRound || currentRound.checked) return progress;

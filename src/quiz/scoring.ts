@@ -47,6 +47,11 @@ export function isSessionPassed(session: QuizSession): boolean {
   return session.score > 0 && session.score >= calculateExamPassScore(calculateMaxScore(session));
 }
 
+/** Returns one id for each correct answer. */
+export function listCorrectBirdIds(session: QuizSession): string[] {
+  return session.rounds.flatMap((round) => listBirdIdsByOutcome(round, 'correct'));
+}
+
 /** Maps each missed bird to the last round in which it was missed. */
 export function collectMissedBirds(session: QuizSession): Map<string, QuizRound> {
   return new Map(

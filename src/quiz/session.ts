@@ -2,8 +2,8 @@ import { z } from 'zod/v3';
 import type { Bird, Recording } from '@/catalog/types';
 import { quizSettingsSchema, type QuizSettings } from './settings';
 
-export const PAIR_DRILL_ROUND_COUNT = 10;
-export const EXAM_PLAY_LIMIT = 2;
+const PAIR_DRILL_ROUND_COUNT = 10;
+const EXAM_PLAY_LIMIT = 2;
 
 const birdIdsSchema = z.array(z.string());
 const countSchema = z.number().int().nonnegative();
@@ -42,7 +42,11 @@ export const sessionSchema = z
   .discriminatedUnion('mode', [
     baseSessionSchema.extend({ mode: z.literal('quiz'), settings: quizSettingsSchema }),
     baseSessionSchema.extend({ mode: z.literal('pairDrill') }),
-    baseSessionSchema.extend({ mode: z.literal('exam'), targetQueue: birdIdsSchema }),
+    baseSessionSchema.extend({
+      mode: z.literal('exam'),
+      questionCount: countSchema,
+      targetQueue: birdIdsSchema,
+    }),
     baseSessionSchema.extend({
       mode: z.literal('practice'),
       targetQueue: birdIdsSchema,
@@ -82,6 +86,11 @@ export function getSessionRules(session: QuizSession): SessionRules {
 
 export function getCurrentRound(session: QuizSession): QuizRound | undefined {
   return session.rounds[session.currentRound];
+}
+
+/** `number` starts at 1. */
+export function getRoundPosition(session: QuizSession): { number: number; total: number } {
+  return { number: session.currentRound + 1, total: getSessionRules(session).rounds };
 }
 
 /** Returns `Infinity` for unlimited replays. */

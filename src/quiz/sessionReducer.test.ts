@@ -1,6 +1,8 @@
 import { buildBirds } from '../../test/builders';
 import { SessionDriver } from '../../test/SessionDriver';
 
+const CHECK_ACTION = { type: 'checkRound', answer: { selectedBirdIds: ['bird-1'] } };
+
 function toggleAnswers(simultaneous, birdIds) {
   const driver = new SessionDriver(buildBirds(4)).startQuiz({ simultaneous });
   for (const birdId of birdIds) driver.dispatchAction({ type: 'toggleAnswer', birdId });
@@ -22,11 +24,11 @@ it('deselects an answer on a second toggle', () => {
   expect(toggleAnswers(2, ['bird-1', 'bird-2', 'bird-1']).round.selectedBirdIds).toEqual(['bird-2']);
 });
 
-it.each([{ type: 'checkRound' }, { type: 'toggleAnswer', birdId: 'bird-2' }, { type: 'countReplay' }])(
+it.each([CHECK_ACTION, { type: 'toggleAnswer', birdId: 'bird-2' }, { type: 'countReplay' }])(
   'ignores $type in a checked round',
   (action) => {
     const driver = toggleAnswers(1, ['bird-1']);
-    driver.dispatchAction({ type: 'checkRound' });
+    driver.dispatchAction(CHECK_ACTION);
     const checkedProgress = driver.progress;
 
     driver.dispatchAction(action);

@@ -59,10 +59,18 @@ export function completeRound(
   return appendNextRound(scored, context);
 }
 
+/** A full selection takes no further bird. In a round with one target, a new bird replaces the selection. */
+export function isSelectionRejected({ targetBirdIds, selectedBirdIds }: QuizRound, birdId: string): boolean {
+  const isFull = selectedBirdIds.length === targetBirdIds.length;
+  return isFull && targetBirdIds.length > 1 && !selectedBirdIds.includes(birdId);
+}
+
 function toggleAnswer(round: QuizRound, birdId: string): QuizRound {
-  const selectedBirdIds = toggleBirdId(round.selectedBirdIds, birdId);
-  if (selectedBirdIds.length <= round.targetBirdIds.length) return { ...round, selectedBirdIds };
-  return round.targetBirdIds.length === 1 ? { ...round, selectedBirdIds: [birdId] } : round;
+  if (isSelectionRejected(round, birdId)) return round;
+  return {
+    ...round,
+    selectedBirdIds: toggleBirdId(round.selectedBirdIds, birdId).slice(-round.targetBirdIds.length),
+  };
 }
 
 function replaceRound(session: QuizSession, round: QuizRound): QuizSession {

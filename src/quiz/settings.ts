@@ -21,6 +21,8 @@ export const quizSettingsSchema = z.strictObject({
   choices: z.number().int().min(CHOICES_RANGE.min).max(CHOICES_RANGE.max),
   rounds: z.number().int().min(ROUNDS_RANGE.min).max(ROUNDS_RANGE.max),
   pool: z.union([z.literal('all'), z.array(z.string())]),
+  /** The last selection in the pool picker, kept while `pool` is 'all'. */
+  customPool: z.array(z.string()),
   /** While this bird list exists, it replaces `pool`. */
   listId: z.string().nullable(),
   recordingFilter: z.enum(RECORDING_FILTERS),
@@ -36,6 +38,7 @@ export const DEFAULT_QUIZ_SETTINGS: QuizSettings = {
   choices: 4,
   rounds: 10,
   pool: 'all',
+  customPool: [],
   listId: null,
   recordingFilter: 'all',
   showImages: true,
@@ -50,6 +53,10 @@ export function mergeQuizSettings(settings: QuizSettings, changes: Partial<QuizS
 
 export function filterRecordings(bird: Bird, filter: RecordingFilter): Recording[] {
   return bird.recordings.filter((recording) => filter === 'all' || recording.type === filter);
+}
+
+export function selectBirdsWithRecordings(birds: readonly Bird[], filter: RecordingFilter): Bird[] {
+  return birds.filter((bird) => filterRecordings(bird, filter).length > 0);
 }
 
 /** Returns the playable birds of `pool`, in the order of `birds`. */

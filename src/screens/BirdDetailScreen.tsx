@@ -1,8 +1,8 @@
 import { hyphenateName } from '@/catalog/hyphenateName';
 import { BirdDetailPane } from '@/components/detail/BirdDetailPane';
 import { Screen } from '@/components/Screen';
-import { useMixer } from '@/context/AudioContext';
 import { useCatalog } from '@/context/CatalogContext';
+import { useMixer } from '@/context/MixerContext';
 import { useLayout } from '@/hooks/useLayout';
 import type { ScreenProps } from '@/navigation/routes';
 

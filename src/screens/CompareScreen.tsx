@@ -1,13 +1,14 @@
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 import { resolveBirdIds } from '@/catalog/availability';
 import { findComparisonTip } from '@/catalog/similarBirds';
 import type { Bird } from '@/catalog/types';
 import { PlayableBirdCard } from '@/components/bird/PlayableBirdCard';
-import { Button } from '@/components/Button';
 import { Card, HeroCard } from '@/components/Card';
 import { Columns } from '@/components/Columns';
 import { RecordingCard } from '@/components/detail/RecordingCard';
 import { SongDescription } from '@/components/detail/SongDescription';
+import { StartSessionButton } from '@/components/quiz/StartSessionButton';
 import { Screen } from '@/components/Screen';
 import { Section } from '@/components/Section';
 import { Text } from '@/components/Text';
@@ -15,14 +16,11 @@ import { useCatalog } from '@/context/CatalogContext';
 import { useLanguage } from '@/context/LanguageContext';
 import { useServices } from '@/context/ServicesContext';
 import { useSelectedRecording } from '@/hooks/useSelectedRecording';
-import { useStartSession } from '@/hooks/useStartSession';
 import type { ScreenProps } from '@/navigation/routes';
-import { StyleSheet } from 'react-native';
 
 export function CompareScreen({ route }: ScreenProps<'Compare'>) {
   const { t } = useTranslation();
   const language = useLanguage();
-  const startSession = useStartSession();
   const { birdIds, isInSession = false } = route.params;
   const comparison = findComparisonTip(useServices().bundledCatalog.comparisonTips, birdIds);
   const [first, second] = resolveBirdIds(birdIds, useCatalog().birdsById).map((bird) => (
@@ -35,9 +33,9 @@ export function CompareScreen({ route }: ScreenProps<'Compare'>) {
       layout="wide"
       footer={
         !isInSession && (
-          <Button
+          <StartSessionButton
             label={t('compare.drill')}
-            onPress={() => startSession({ mode: 'pairDrill', poolBirdIds: birdIds })}
+            request={{ mode: 'pairDrill', poolBirdIds: birdIds }}
           />
         )
       }

@@ -1,6 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { resolveBirdIds } from '@/catalog/availability';
-import { ThumbnailStack } from '@/components/bird/ThumbnailStack';
+import { hyphenateName } from '@/catalog/hyphenateName';
+import { ThumbnailRow } from '@/components/bird/ThumbnailRow';
 import { EmptyState } from '@/components/EmptyState';
 import { LinkRow } from '@/components/LinkRow';
 import { List } from '@/components/List';
@@ -9,7 +10,6 @@ import { Text } from '@/components/Text';
 import { useCatalog } from '@/context/CatalogContext';
 import { useConfusionPairs } from '@/hooks/useConfusionPairs';
 import type { ScreenProps } from '@/navigation/routes';
-import { hyphenateName } from '@/catalog/hyphenateName';
 
 export function ConfusionPairsScreen({ navigation }: ScreenProps<'ConfusionPairs'>) {
   const { t } = useTranslation();
@@ -28,7 +28,7 @@ export function ConfusionPairsScreen({ navigation }: ScreenProps<'ConfusionPairs
               t('confusions.pair', { first: getBirdName(birdIds[0]), second: getBirdName(birdIds[1]) }),
             )}
             subtitle={t('confusions.count', { count })}
-            decoration={<ThumbnailStack birds={resolveBirdIds(birdIds, birdsById)} />}
+            decoration={<ThumbnailRow birds={resolveBirdIds(birdIds, birdsById)} />}
             onPress={() => navigation.navigate('Compare', { birdIds })}
           />
         )}

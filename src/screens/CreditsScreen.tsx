@@ -1,5 +1,8 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import { getLicenseUrl } from '@/catalog/licenseUrl';
+import { ChipRow } from '@/components/ChipRow';
+import { ExternalLink } from '@/components/ExternalLink';
 import { List } from '@/components/List';
 import { Screen } from '@/components/Screen';
 import { Section } from '@/components/Section';
@@ -8,7 +11,11 @@ import { Text } from '@/components/Text';
 import { useCatalog } from '@/context/CatalogContext';
 import { spacing } from '@/theme';
 
-const TOPICS = ['texts', 'fonts', 'media'] as const;
+const TOPICS = [
+  { topic: 'texts', licenseUrl: getLicenseUrl('CC-BY-3.0') },
+  { topic: 'fonts', licenseUrl: 'https://openfontlicense.org' },
+  { topic: 'media', licenseUrl: null },
+] as const;
 
 export function CreditsScreen() {
   const { t } = useTranslation();
@@ -21,11 +28,15 @@ export function CreditsScreen() {
         keyExtractor={(bird) => bird.id}
         renderItem={({ item }) => <BirdCredits bird={item} />}
         ListHeaderComponent={
-          // tabIndex lets a hardware keyboard reach and scroll content that has no control.
-          <View tabIndex={0} style={styles.header}>
-            {TOPICS.map((topic) => (
+          <View style={styles.header}>
+            {TOPICS.map(({ topic, licenseUrl }) => (
               <Section key={topic} title={t(`credits.${topic}.title`)}>
                 <Text color="textSecondary">{t(`credits.${topic}.text`)}</Text>
+                {licenseUrl && (
+                  <ChipRow>
+                    <ExternalLink label={t('credits.license')} url={licenseUrl} />
+                  </ChipRow>
+                )}
               </Section>
             ))}
           </View>

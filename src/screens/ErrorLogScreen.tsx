@@ -31,7 +31,7 @@ export function ErrorLogScreen() {
         variant="cards"
         data={entries}
         renderItem={({ item }) => (
-          <Card accessible tabIndex={0}>
+          <Card accessible>
             <Text variant="captionStrong" color="textSecondary">
               {new Date(item.loggedAt).toLocaleString(language)}
             </Text>

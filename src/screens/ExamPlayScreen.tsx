@@ -7,7 +7,7 @@ import { Notice } from '@/components/Notice';
 import { PlaybackPanel } from '@/components/quiz/PlaybackPanel';
 import { SessionScreen } from '@/components/quiz/SessionScreen';
 import { TextField } from '@/components/TextField';
-import { useMixer } from '@/context/AudioContext';
+import { useMixer } from '@/context/MixerContext';
 import { useServices } from '@/context/ServicesContext';
 import { useActiveRound, type ActiveRound } from '@/hooks/useActiveRound';
 import { useDoubleTapGuard } from '@/hooks/useDoubleTapGuard';
@@ -17,7 +17,7 @@ import { useProgressDispatch } from '@/hooks/useProgress';
 import { useRoundAudio } from '@/hooks/useRoundAudio';
 import { useStore } from '@/hooks/useStore';
 import type { ScreenProps } from '@/navigation/routes';
-import { matchTypedAnswer } from '@/practice/typedAnswer';
+import { selectTypedBirdIds } from '@/quiz/examAnswer';
 import { countRemainingReplays } from '@/quiz/session';
 
 const MAX_ANSWER_LENGTH = 80;
@@ -50,10 +50,7 @@ function ExamPlay({ session, round, isResumed }: ActiveRound & { isResumed: bool
 
   function submitAnswer(answerText: string) {
     runGuarded(() => {
-      const selectedBirdIds = round.targetBirdIds.flatMap((targetBirdId) => {
-        const { isCorrect, namedBirdId } = matchTypedAnswer(answerText, targetBirdId, nameIndex);
-        return isCorrect ? targetBirdId : (namedBirdId ?? []);
-      });
+      const selectedBirdIds = selectTypedBirdIds(answerText, round, nameIndex);
       dispatch({ type: 'checkRound', answer: { selectedBirdIds, typedAnswer: answerText } });
       dispatch({ type: 'advanceRound' });
       setText('');

@@ -1,6 +1,5 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Button } from '@/components/Button';
 import { HeroCard } from '@/components/Card';
 import { Chip } from '@/components/Chip';
 import { ChipRow } from '@/components/ChipRow';
@@ -10,39 +9,39 @@ import { IconBadge } from '@/components/IconBadge';
 import { LinkRow } from '@/components/LinkRow';
 import { ListPicker } from '@/components/lists/ListPicker';
 import { Notice } from '@/components/Notice';
+import { StartSessionButton } from '@/components/quiz/StartSessionButton';
 import { Screen } from '@/components/Screen';
 import { Section } from '@/components/Section';
-import { useServices } from '@/context/ServicesContext';
 import { useBirdList } from '@/hooks/useBirdLists';
-import { useStartSession } from '@/hooks/useStartSession';
 import type { ScreenProps } from '@/navigation/routes';
-import { sampleItems } from '@/quiz/random';
 import { EXAM_PASS_PERCENTAGE } from '@/quiz/scoring';
 
 const QUESTION_LIMITS = [10, 20, 50];
 
 export function ExamSetupScreen({ route }: ScreenProps<'ExamSetup'>) {
   const { t } = useTranslation();
-  const { random } = useServices();
-  const startSession = useStartSession('replace');
   const [listId, setListId] = useState(route.params.listId);
   const [questionLimit, setQuestionLimit] = useState(Infinity);
   const { list, birds } = useBirdList(listId);
   const questionLimits = QUESTION_LIMITS.filter((limit) => limit < birds.length);
   const unavailableCount = list ? list.birdIds.length - birds.length : 0;
 
-  function startExam() {
-    startSession({
-      mode: 'exam',
-      poolBirdIds: sampleItems(birds, questionLimit, random).map((bird) => bird.id),
-    });
-  }
-
   return (
     <Screen
       title={t('exam.title')}
       layout="wide"
-      footer={<Button label={t('exam.start')} isDisabled={birds.length === 0} onPress={startExam} />}
+      footer={
+        <StartSessionButton
+          label={t('exam.start')}
+          isDisabled={birds.length === 0}
+          request={{
+            mode: 'exam',
+            poolBirdIds: birds.map((bird) => bird.id),
+            questionCount: Math.min(questionLimit, birds.length),
+          }}
+          shouldReplaceScreen
+        />
+      }
     >
       <Columns
         first={

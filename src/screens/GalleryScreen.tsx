@@ -1,30 +1,26 @@
 import { useIsFocused } from '@react-navigation/native';
 import { StatusBar } from 'expo-status-bar';
-import { useEffect, useState } from 'react';
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import type { Bird } from '@/catalog/types';
 import { GalleryControls } from '@/components/gallery/GalleryControls';
 import { GalleryImage } from '@/components/gallery/GalleryImage';
 import { GalleryPager } from '@/components/gallery/GalleryPager';
-import { useMixer } from '@/context/AudioContext';
+import { getMagicTapProps } from '@/components/magicTap';
 import { useCatalog } from '@/context/CatalogContext';
+import { useMixer } from '@/context/MixerContext';
 import { useServices } from '@/context/ServicesContext';
 import { ThemeContext } from '@/context/ThemeContext';
-import { useSetting } from '@/hooks/useSetting';
-import type { ScreenProps } from '@/navigation/routes';
+import { useGalleryAutoplay } from '@/hooks/useGalleryAutoplay';
 import { darkColors } from '@/theme';
 
-/** Leaves a screen reader time to speak the bird's name. */
-const SPOKEN_NAME_DELAY_MS = 2500;
-
-export function GalleryScreen({ navigation }: ScreenProps<'Gallery'>) {
+export function GalleryScreen() {
   const { t } = useTranslation();
   const isFocused = useIsFocused();
   const mixer = useMixer();
   const catalog = useCatalog();
   const { screenReader } = useServices();
-  const [shouldAutoplay] = useSetting('galleryAutoplay');
   // Fixed on opening, so that a download that ends meanwhile does not change the visible page.
   const [birds] = useState(catalog.birds);
   const [pageIndex, setPageIndex] = useState(0);
@@ -32,16 +28,7 @@ export function GalleryScreen({ navigation }: ScreenProps<'Gallery'>) {
   const getPageBird = (index: number) => birds.at(index % birds.length);
   const bird = getPageBird(pageIndex);
 
-  useEffect(() => {
-    mixer.stopSolo();
-    if (!bird || !shouldAutoplay) return;
-    if (!screenReader.isEnabled.getState()) return mixer.playSolo(bird.recordings[0]);
-    const timer = setTimeout(
-      () => navigation.isFocused() && mixer.playSolo(bird.recordings[0]),
-      SPOKEN_NAME_DELAY_MS,
-    );
-    return () => clearTimeout(timer);
-  }, [bird, shouldAutoplay, mixer, screenReader, navigation]);
+  useGalleryAutoplay(bird);
 
   if (!bird) return null;
 
@@ -60,7 +47,7 @@ export function GalleryScreen({ navigation }: ScreenProps<'Gallery'>) {
 
   return (
     <ThemeContext value={darkColors}>
-      <View style={styles.screen} onMagicTap={() => mixer.toggleSolo(bird.recordings[0])}>
+      <View style={styles.screen} {...getMagicTapProps(() => mixer.toggleSolo(bird.recordings[0]))}>
         {isFocused && <StatusBar style="light" />}
         <GalleryPager
           pageIndex={pageIndex}

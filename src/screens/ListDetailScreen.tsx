@@ -33,7 +33,7 @@ export function ListDetailScreen({ navigation, route }: ScreenProps<'ListDetail'
     );
   }
 
-  const isCustom = lists.getState().includes(list);
+  const isCustom = lists.getState().some(({ id }) => id === listId);
   const unavailableNames = list.birdIds.filter((birdId) => !birdsById.has(birdId)).map(getBirdName);
 
   function deleteList() {

@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { resolveBirdIds } from '@/catalog/availability';
-import { ThumbnailStack } from '@/components/bird/ThumbnailStack';
+import { ThumbnailRow } from '@/components/bird/ThumbnailRow';
 import { Button } from '@/components/Button';
 import { ButtonRow } from '@/components/ButtonRow';
 import { IconBadge } from '@/components/IconBadge';
@@ -56,7 +56,7 @@ export function ListsScreen({ navigation }: ScreenProps<'Lists'>) {
                 item.icon ? (
                   <IconBadge icon={item.icon} />
                 ) : (
-                  <ThumbnailStack birds={resolveBirdIds(item.birdIds, birdsById)} />
+                  <ThumbnailRow birds={resolveBirdIds(item.birdIds, birdsById)} />
                 )
               }
               onPress={() => navigation.navigate('ListDetail', { listId: item.id })}

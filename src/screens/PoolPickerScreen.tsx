@@ -11,7 +11,7 @@ export function PoolPickerScreen({ navigation }: ScreenProps<'PoolPicker'>) {
   const { t } = useTranslation();
   const { birds } = useCatalog();
   const [settings, setSettings] = useSetting('quiz');
-  const birdIds = settings.pool === 'all' ? [] : settings.pool;
+  const birdIds = settings.customPool;
   const doneLabel = t('picker.done', { count: selectPoolBirds(birds, birdIds).length });
 
   return (
@@ -20,7 +20,10 @@ export function PoolPickerScreen({ navigation }: ScreenProps<'PoolPicker'>) {
       layout="custom"
       footer={<Button label={doneLabel} onPress={() => navigation.goBack()} />}
     >
-      <BirdPicker birdIds={birdIds} onChange={(pool) => setSettings({ ...settings, pool })} />
+      <BirdPicker
+        birdIds={birdIds}
+        onChange={(pool) => setSettings({ ...settings, pool, customPool: pool })}
+      />
     </Screen>
   );
 }

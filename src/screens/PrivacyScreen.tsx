@@ -1,5 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { HeroCard } from '@/components/Card';
+import { ChipRow } from '@/components/ChipRow';
+import { ExternalLink } from '@/components/ExternalLink';
 import { FeatureRow } from '@/components/FeatureRow';
 import { Screen } from '@/components/Screen';
 import { Section } from '@/components/Section';
@@ -16,7 +18,7 @@ export function PrivacyScreen() {
   const { t } = useTranslation();
   return (
     <Screen title={t('privacy.title')}>
-      <HeroCard tabIndex={0}>
+      <HeroCard>
         <Section title={t('privacy.headline')}>
           <Text>{t('privacy.summary')}</Text>
         </Section>
@@ -24,6 +26,12 @@ export function PrivacyScreen() {
       {TOPICS.map(({ key, icon }) => (
         <FeatureRow key={key} icon={icon} title={t(`privacy.${key}.title`)} text={t(`privacy.${key}.text`)} />
       ))}
+      <ChipRow>
+        <ExternalLink
+          label={t('privacy.wikimediaPolicy')}
+          url="https://foundation.wikimedia.org/wiki/Policy:Privacy_policy"
+        />
+      </ChipRow>
     </Screen>
   );
 }

@@ -1,12 +1,12 @@
-import { useLayoutEffect } from 'react';
+import { useLayoutEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { resolveBirdIds } from '@/catalog/availability';
 import { Button } from '@/components/Button';
 import { BirdIntroduction } from '@/components/quiz/BirdIntroduction';
 import { RoundView } from '@/components/quiz/RoundView';
 import { SessionScreen } from '@/components/quiz/SessionScreen';
-import { useMixer } from '@/context/AudioContext';
 import { useCatalog } from '@/context/CatalogContext';
+import { useMixer } from '@/context/MixerContext';
 import { useActiveRound, type ActiveRound } from '@/hooks/useActiveRound';
 import { useDoubleTapGuard } from '@/hooks/useDoubleTapGuard';
 import { useProgressDispatch } from '@/hooks/useProgress';
@@ -27,6 +27,7 @@ function QuizPlay({ session, round, isResumed }: ActiveRound & { isResumed: bool
   const dispatch = useProgressDispatch();
   const runGuarded = useDoubleTapGuard();
   const [newBird, ...laterNewBirds] = resolveBirdIds(listPendingIntroductions(session, round), birdsById);
+  const [resumedBirdId] = useState(isResumed ? newBird?.id : undefined);
 
   useRoundAudio({ session, round, isResumed, onAutoplay: () => mixer.playMix() });
   useLayoutEffect(() => mixer.stopSolo(), [mixer, round.index, newBird]);
@@ -49,7 +50,7 @@ function QuizPlay({ session, round, isResumed }: ActiveRound & { isResumed: bool
           />
         }
       >
-        <BirdIntroduction bird={newBird} shouldAutoplay={!isResumed} />
+        <BirdIntroduction bird={newBird} shouldAutoplay={newBird.id !== resumedBirdId} />
       </SessionScreen>
     );
   }
@@ -60,7 +61,7 @@ function QuizPlay({ session, round, isResumed }: ActiveRound & { isResumed: bool
       layout="custom"
       onMagicTap={() => (round.checked ? mixer.stopSolo() : mixer.toggleMix())}
     >
-      <RoundView session={session} round={round} />
+      <RoundView session={session} round={round} runGuarded={runGuarded} />
     </SessionScreen>
   );
 }

@@ -5,20 +5,19 @@ import { ButtonRow } from '@/components/ButtonRow';
 import { Columns } from '@/components/Columns';
 import { EmptyState } from '@/components/EmptyState';
 import { NameGroup } from '@/components/lists/NameGroup';
+import { StartSessionButton } from '@/components/quiz/StartSessionButton';
 import { MissedBirds } from '@/components/result/MissedBirds';
 import { ResultSummary } from '@/components/result/ResultSummary';
 import { Screen } from '@/components/Screen';
 import { useCatalog } from '@/context/CatalogContext';
 import { useStorage } from '@/context/StorageContext';
-import { useStartSession } from '@/hooks/useStartSession';
 import type { ScreenProps } from '@/navigation/routes';
 import { createRepeatRequest } from '@/quiz/createSession';
-import { listBirdIdsByOutcome } from '@/quiz/scoring';
+import { listCorrectBirdIds } from '@/quiz/scoring';
 
 export function QuizResultScreen({ navigation }: ScreenProps<'QuizResult'>) {
   const { t } = useTranslation();
   const { getBirdName } = useCatalog();
-  const startSession = useStartSession('replace');
   // Read once, because a session started from here replaces the stored one.
   const [session] = useState(useStorage().progress.getState().session);
   const closeScreen = () => navigation.goBack();
@@ -34,9 +33,7 @@ export function QuizResultScreen({ navigation }: ScreenProps<'QuizResult'>) {
     );
   }
 
-  const correctNames = session.rounds
-    .flatMap((round) => listBirdIdsByOutcome(round, 'correct'))
-    .map(getBirdName);
+  const correctNames = listCorrectBirdIds(session).map(getBirdName);
   const footer = (
     <ButtonRow>
       <Button
@@ -47,7 +44,11 @@ export function QuizResultScreen({ navigation }: ScreenProps<'QuizResult'>) {
       {session.mode === 'practice' ? (
         <Button label={t('common.done')} onPress={closeScreen} />
       ) : (
-        <Button label={t('result.playAgain')} onPress={() => startSession(createRepeatRequest(session))} />
+        <StartSessionButton
+          label={t('result.playAgain')}
+          request={createRepeatRequest(session)}
+          shouldReplaceScreen
+        />
       )}
     </ButtonRow>
   );

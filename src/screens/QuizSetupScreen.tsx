@@ -1,5 +1,4 @@
 import { useTranslation } from 'react-i18next';
-import { Button } from '@/components/Button';
 import { Chip } from '@/components/Chip';
 import { ChipRow } from '@/components/ChipRow';
 import { Columns } from '@/components/Columns';
@@ -7,15 +6,16 @@ import { Notice } from '@/components/Notice';
 import { DifficultySteppers } from '@/components/quiz/DifficultySteppers';
 import { PoolChips } from '@/components/quiz/PoolChips';
 import { PresetCards } from '@/components/quiz/PresetCards';
+import { StartSessionButton } from '@/components/quiz/StartSessionButton';
 import { Screen } from '@/components/Screen';
 import { Section } from '@/components/Section';
 import { SwitchRow } from '@/components/SwitchRow';
 import { useCatalog } from '@/context/CatalogContext';
+import { useAnnouncement } from '@/hooks/useAnnouncement';
 import { useBirdList } from '@/hooks/useBirdLists';
 import { useSetting } from '@/hooks/useSetting';
-import { useStartSession } from '@/hooks/useStartSession';
 import {
-  filterRecordings,
+  selectBirdsWithRecordings,
   mergeQuizSettings,
   RECORDING_FILTERS,
   REPLAY_LIMITS,
@@ -28,25 +28,25 @@ export function QuizSetupScreen() {
   const { birds } = useCatalog();
   const [settings, setSettings] = useSetting('quiz');
   const { list } = useBirdList(settings.listId);
-  const startSession = useStartSession('replace');
   const changeSettings = (changes: Partial<QuizSettings>) =>
     setSettings(mergeQuizSettings(settings, changes));
 
   const pool = list?.birdIds ?? settings.pool;
   const poolBirds = selectPoolBirds(birds, pool);
-  const poolBirdIds = poolBirds
-    .filter((bird) => filterRecordings(bird, settings.recordingFilter).length > 0)
-    .map((bird) => bird.id);
+  const poolBirdIds = selectBirdsWithRecordings(poolBirds, settings.recordingFilter).map((bird) => bird.id);
   const filteredOutCount = poolBirds.length - poolBirdIds.length;
   const isPoolTooSmall = poolBirdIds.length < settings.choices;
+  const poolError = isPoolTooSmall ? t('setup.poolTooSmall', { minimum: settings.choices }) : null;
+  useAnnouncement(poolError);
 
   const footer = (
     <>
-      {isPoolTooSmall && <Notice isError message={t('setup.poolTooSmall', { minimum: settings.choices })} />}
-      <Button
+      {poolError && <Notice isError message={poolError} />}
+      <StartSessionButton
         label={t('setup.start')}
         isDisabled={isPoolTooSmall}
-        onPress={() => startSession({ mode: 'quiz', settings, poolBirdIds })}
+        request={{ mode: 'quiz', settings, poolBirdIds }}
+        shouldReplaceScreen
       />
     </>
   );
@@ -62,7 +62,13 @@ export function QuizSetupScreen() {
         second={
           <>
             <Section title={t('setup.birds')}>
-              <PoolChips pool={pool} list={list} birdCount={poolBirds.length} onChange={changeSettings} />
+              <PoolChips
+                pool={pool}
+                customPool={settings.customPool}
+                list={list}
+                birdCount={poolBirds.length}
+                onChange={changeSettings}
+              />
             </Section>
             <Section title={t('setup.sounds')}>
               <ChipRow>

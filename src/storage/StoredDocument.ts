@@ -7,7 +7,7 @@ export type KeyValueStore = {
   setItem(key: string, value: string): Promise<void>;
 };
 
-export type DocumentDefinition<Value> = { key: string; schema: z.ZodType<Value>; defaultValue: Value };
+type DocumentDefinition<Value> = { key: string; schema: z.ZodType<Value>; defaultValue: Value };
 
 /** After `readFailed` nothing is written until the next start, because the stored value may be intact. */
 type DocumentStatus = 'ok' | 'writeFailed' | 'readFailed';

@@ -1,11 +1,13 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
-import type { Role } from 'react-native';
+import { Platform, type Role } from 'react-native';
 import { State } from 'react-native-gesture-handler';
 import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
 import { TEST_CATALOG, type TestDevice } from './TestDevice';
 
 /** Long enough for players to load, and for the next tap not to be a double tap. */
 const TAP_INTERVAL_MS = 400;
+
+export const TAB_ROLE = Platform.OS === 'ios' ? 'button' : 'tab';
 
 export async function advanceTime(durationMs: number): Promise<void> {
   await act(() => jest.advanceTimersByTimeAsync(durationMs));

@@ -3,7 +3,7 @@ import type { AudioPlayer, AudioPlayerEvents } from '@/audio/AudioPlayer';
 
 export const LOAD_DELAY_MS = 20;
 
-export type LoadResult = 'ready' | 'error' | 'stall';
+type LoadResult = 'ready' | 'error' | 'stall';
 
 /** Behaves as expo-video's player does: it loads asynchronously, reports errors by event, and throws after release. */
 export class FakePlayer implements AudioPlayer {
@@ -58,6 +58,12 @@ export class FakePlayer implements AudioPlayer {
     this.isReady = true;
     this.requestPlayback(this.isPlayRequested);
     this.emitter.emit('statusChange', { status: 'readyToPlay' });
+  }
+
+  startBuffering(): void {
+    this.isReady = false;
+    this.requestPlayback(this.isPlayRequested);
+    this.emitter.emit('statusChange', { status: 'loading' });
   }
 
   advanceTo(currentTime: number): void {

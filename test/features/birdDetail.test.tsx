@@ -1,7 +1,7 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 import { Linking } from 'react-native';
 import { renderApp } from '../app/renderApp';
-import { advanceTime, openBirdDetail, pressControl } from '../app/userActions';
+import { advanceTime, openBirdDetail, pressControl, TAB_ROLE } from '../app/userActions';
 import { buildCard } from '../builders';
 
 async function openBlackcap(options) {
@@ -72,7 +72,9 @@ describe('the Info tab', () => {
     });
 
     expect(screen.getByText('3 of 4 identified · 3 days ago')).toBeVisible();
-    expect(screen.getByText('Name it on 2 more days to know it. Due for review today.')).toBeVisible();
+    expect(
+      screen.getByText('Get it right on 2 more days and it counts as known. Due for review today.'),
+    ).toBeVisible();
   });
 });
 
@@ -81,7 +83,7 @@ describe('the Wiki tab', () => {
 
   beforeEach(async () => {
     await openBlackcap();
-    await pressControl('Wiki', 'tab');
+    await pressControl('Wiki', TAB_ROLE);
   });
 
   it('names an HTTP error, although a load event came first', () => {

@@ -1,7 +1,7 @@
 import { screen } from '@testing-library/react-native';
 import { renderApp, restartApp } from '../app/renderApp';
 import { PRO_MEDIA } from '../app/TestDevice';
-import { advanceTime, openTile, pressControl, typeText } from '../app/userActions';
+import { advanceTime, openTile, pressControl, startQuiz, typeText } from '../app/userActions';
 
 async function openUnlock(options) {
   const device = await renderApp(options);
@@ -29,25 +29,29 @@ describe('unlocking', () => {
     expect(screen.getByText('Purchases are not available in this build.')).toBeVisible();
   });
 
-  it.each([
+  describe.each([
     ['Unlock', 'cancelled', 'The purchase was cancelled.'],
     ['Unlock', 'failed', 'The purchase failed. Please try again.'],
     ['Unlock', 'error', 'The purchase failed. Please try again.'],
     ['Restore', 'ok', 'No earlier purchase was found for this store account.'],
     ['Restore', 'error', 'The store could not be reached. Please try again.'],
-  ])(
-    '%s with the billing result %s stays Light and says why',
-    async (buttonName, result, expectedMessage) => {
+  ])('%s with the billing result %s', (buttonName, result, expectedMessage) => {
+    beforeEach(async () => {
       const device = await openUnlock();
       device.billing.result = result;
-
       await pressControl(buttonName);
-      expect(screen.getByText(expectedMessage)).toBeVisible();
+    });
 
+    it('shows a message', () => {
+      expect(screen.getByText(expectedMessage)).toBeVisible();
+    });
+
+    it('stays in the Light edition', async () => {
       await pressControl('Back');
+
       expect(screen.getByText('Light · 40 birds')).toBeVisible();
-    },
-  );
+    });
+  });
 
   it('restores an earlier purchase', async () => {
     const device = await openUnlock();
@@ -98,6 +102,15 @@ describe('a running download', () => {
     await pressControl('Hoopoe, play');
 
     expect(device.playingBirdIds).toEqual(['upupa-epops']);
+  });
+
+  it('does not interrupt a round when it ends', async () => {
+    await pressControl('Back');
+    await startQuiz();
+
+    await releaseDownload();
+
+    expect(device.playingPlayers).toHaveLength(1);
   });
 
   it('leaves Pro with 40 birds and a retry on Cancel', async () => {
@@ -178,16 +191,23 @@ describe('an installed pack', () => {
 
     expect(screen.getByText(/^Content version 2 is installed/)).toBeVisible();
   });
+});
 
-  it('loses a bird whose recording vanished, until it is downloaded again', async () => {
+describe('after a recording has vanished', () => {
+  beforeEach(async () => {
     const device = await installPro();
     device.packStore.deleteFiles([PRO_MEDIA.recordings[0].file]);
-
     await restartApp(device);
     await openTile('Settings');
-    expect(screen.getByText('Pro · 159 birds')).toBeVisible();
+  });
 
+  it('its bird is not counted', () => {
+    expect(screen.getByText('Pro · 159 birds')).toBeVisible();
+  });
+
+  it('downloading the same version again repairs the pack', async () => {
     await pressControl('Download again');
+
     expect(screen.getByText('Pro · 160 birds')).toBeVisible();
   });
 });

@@ -1,11 +1,11 @@
 import { TZDate } from '@date-fns/tz';
 import { screen } from '@testing-library/react-native';
 import { addDays } from 'date-fns/addDays';
+import { getCalendarDay } from '@/quiz/calendarDay';
 import { renderApp, setAppState } from '../app/renderApp';
 import { TEST_CATALOG } from '../app/TestDevice';
 import { advanceTime, playCorrectRounds, pressControl } from '../app/userActions';
 import { buildCard } from '../builders';
-import { getCalendarDay } from '@/quiz/calendarDay';
 
 const BLACKBIRD_ONLY = {
   settings: { practiceListId: 'one' },
@@ -34,7 +34,7 @@ async function reviewAfterDays(device, dayCount) {
   await pressControl('Done');
 }
 
-it('introduces a new bird with its voice and mnemonic before any question', async () => {
+it('introduces a new bird with its recording and mnemonic before any question', async () => {
   const device = await renderApp();
 
   await pressControl('Start · 2 min');
@@ -44,6 +44,16 @@ it('introduces a new bird with its voice and mnemonic before any question', asyn
     screen.getByText(TEST_CATALOG.birds.find((bird) => bird.id === 'turdus-merula').mnemonic.en),
   ).toBeVisible();
   expect(device.playingBirdIds).toEqual(['turdus-merula']);
+});
+
+it('does not skip the first round on a double tap on the last introduction', async () => {
+  const device = await renderApp(BLACKBIRD_ONLY);
+  await pressControl(/^Start/);
+
+  await pressControl('Test me', 'button', 100);
+  await pressControl('I don’t know');
+
+  expect(device.storedProgress.stats).toEqual({});
 });
 
 it('offers more new birds when nothing is due', async () => {
@@ -67,7 +77,7 @@ it('can be limited to a list', async () => {
   expect(device.playingBirdIds).toEqual(['anas-platyrhynchos']);
 });
 
-it('counts a bird as known after correct answers on three days', async () => {
+it('counts a bird as mastered after correct answers on three days', async () => {
   const device = await learnBlackbird();
 
   await reviewAfterDays(device, 5);
@@ -76,7 +86,7 @@ it('counts a bird as known after correct answers on three days', async () => {
   expect(screen.getByText('One · 1 of 1 known')).toBeVisible();
 });
 
-it('no longer counts a known bird after a miss', async () => {
+it('no longer counts a mastered bird after a miss', async () => {
   await renderApp({
     ...BLACKBIRD_ONLY,
     progress: { schedule: { 'turdus-merula': buildCard({ streak: 3 }) } },

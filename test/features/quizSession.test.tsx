@@ -10,7 +10,10 @@ import {
   startQuiz,
 } from '../app/userActions';
 
-jest.mock('expo-haptics', () => ({ ...jest.requireActual('expo-haptics'), notificationAsync: jest.fn() }));
+jest.mock('expo-haptics', () => ({
+  ...jest.requireActual('expo-haptics'),
+  notificationAsync: jest.fn(async () => {}),
+}));
 
 let device;
 
@@ -87,6 +90,15 @@ describe('after process death', () => {
     expect(screen.getByRole('button', { name })).toBeSelected();
     expect(screen.getByRole('button', { name: 'Replay, 1 left' })).toBeVisible();
     expect(device.playingPlayers).toEqual([]);
+  });
+
+  it('starting another session asks before it discards this one', async () => {
+    await restartApp(device);
+
+    await pressControl(/^Start/);
+    await pressControl('Cancel');
+
+    expect(device.storedProgress.session).toMatchObject({ mode: 'quiz', state: 'running' });
   });
 
   it('Discard abandons the session', async () => {

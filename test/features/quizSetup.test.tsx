@@ -1,6 +1,6 @@
 import { screen } from '@testing-library/react-native';
 import { renderApp, restartApp } from '../app/renderApp';
-import { openTile, pressControl, runAccessibilityAction, startQuiz } from '../app/userActions';
+import { openTile, pressControl, runAccessibilityAction } from '../app/userActions';
 
 const listStepperValues = () =>
   screen.getAllByRole('adjustable').map((stepper) => stepper.props['aria-valuenow']);
@@ -41,14 +41,35 @@ it('hints that every answer is right when choices equal birds', async () => {
   expect(screen.getByText(/every answer will be right/)).toBeVisible();
 });
 
-it('leaves an unavailable bird of the pool out of the quiz and in the settings', async () => {
-  const pool = ['turdus-merula', 'upupa-epops', 'parus-major', 'pica-pica', 'apus-apus'];
-  const device = await renderApp({ quiz: { pool } });
+describe('an unavailable bird in the saved pool', () => {
+  let device;
 
-  await startQuiz();
+  beforeEach(async () => {
+    device = await renderApp({
+      quiz: { pool: ['turdus-merula', 'upupa-epops', 'parus-major', 'pica-pica', 'apus-apus'] },
+    });
+    await openTile('Quiz');
+    await pressControl('More: Rounds');
+    await pressControl('Start');
+  });
 
-  expect(device.storedProgress.session.poolBirdIds).not.toContain('upupa-epops');
-  expect(device.keyValueStore.values.get('pirol.settings.v1')).toContain('upupa-epops');
+  it('is left out of the quiz', () => {
+    expect(device.storedProgress.session.poolBirdIds).not.toContain('upupa-epops');
+  });
+
+  it('stays in the settings', () => {
+    expect(device.keyValueStore.values.get('pirol.settings.v1')).toContain('upupa-epops');
+  });
+});
+
+it('keeps the custom pool while all birds are selected', async () => {
+  await renderApp({ quiz: { pool: ['pica-pica'], customPool: ['pica-pica'] } });
+  await openTile('Quiz');
+
+  await pressControl('All 40', 'radio');
+  await pressControl('Choose…', 'radio');
+
+  expect(screen.getByRole('button', { name: 'Done · 1 bird' })).toBeVisible();
 });
 
 it('plays calls with the call filter', async () => {

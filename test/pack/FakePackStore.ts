@@ -1,7 +1,6 @@
 import type { MediaIndex } from '@/catalog/mediaIndex';
 import { PackError, type PackErrorCode } from '@/pack/packError';
 import type { FileDownload, PackStore } from '@/pack/packStore';
-
 import { buildManifest, buildPackFiles, calculateSha256 } from './packBuilders';
 
 /** Every file reports this size, so that progress in MB is predictable without large allocations. */

@@ -1,10 +1,8 @@
 import * as fs from 'node:fs';
 import { dirname, join } from 'node:path';
 import { pathToFileURL } from 'node:url';
-
 import { fetchResponse, fetchText } from '@/pack/http';
 import type { PackStore } from '@/pack/packStore';
-
 import { calculateSha256 } from './packBuilders';
 
 /** A `PackStore` on Node's file system and HTTP client. */

@@ -1,7 +1,6 @@
 import { createHash } from 'node:crypto';
 import { mkdirSync, writeFileSync } from 'node:fs';
 import { dirname, join } from 'node:path';
-
 import { MEDIA_INDEX_PATH, type MediaIndex, PROJECT_LICENSE } from '@/catalog/mediaIndex';
 import type { PackManifest } from '@/pack/manifest';
 import { listMediaPaths } from '@/pack/mediaFiles';

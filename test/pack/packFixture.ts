@@ -2,14 +2,12 @@ import * as fs from 'node:fs';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import { fileURLToPath, pathToFileURL } from 'node:url';
-
 import { MEDIA_INDEX_PATH } from '@/catalog/mediaIndex';
 import { createExpoPackStore } from '@/pack/expoPackStore';
 import { loadInstalledPack } from '@/pack/installedPack';
 import { type InstallOptions, installPack, type PackPointer } from '@/pack/installPack';
 import { listMediaPaths } from '@/pack/mediaFiles';
 import type { PackStore } from '@/pack/packStore';
-
 import { type PackServer, startPackServer } from '../../dev/packServer';
 import { Directory, Paths } from './fakeExpoFileSystem';
 import { createNodePackStore } from './nodePackStore';

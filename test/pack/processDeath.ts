@@ -1,6 +1,5 @@
 import type { PackPointer } from '@/pack/installPack';
 import type { PackStore } from '@/pack/packStore';
-
 import { type PackFixture, VERSION_2_FILES } from './packFixture';
 
 type InstallStep = { operation: keyof PackStore | 'savePointer'; callCount: number };

@@ -1,4 +1,4 @@
-import { calculateQuantile } from '../numbers';
+import { calculateQuantile } from '../quantile';
 import type { FrequencyBin } from './stft';
 
 /** Low enough to fall between the notes of a dense song. */

@@ -1,6 +1,5 @@
 import seedrandom from 'seedrandom';
 import sharp from 'sharp';
-
 import { renderSpectrogram } from './renderSpectrogram';
 import { SAMPLE_RATE } from './stft';
 

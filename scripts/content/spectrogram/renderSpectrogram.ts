@@ -1,6 +1,5 @@
 import sharp from 'sharp';
-
-import { clampValue } from '../numbers';
+import { clampValue } from '@/clampValue';
 import { type BinLevels, measureBinLevels } from './binLevels';
 import { selectFrequencyRange } from './frequencyRange';
 import { calculateStft } from './stft';

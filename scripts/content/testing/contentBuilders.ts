@@ -1,6 +1,5 @@
-import type { BirdImage, MediaIndex, RecordingEntry, RecordingType } from '@/catalog/mediaIndex';
+import type { MediaImageEntry, MediaIndex, RecordingEntry, RecordingType } from '@/catalog/mediaIndex';
 import type { BirdFacts } from '@/catalog/types';
-
 import { listMediaPaths, updateBirdMedia } from '../mediaDirectory';
 
 export const LOCALIZED_TEXT = { de: 'Text', en: 'Text', fr: 'Texte' };
@@ -27,7 +26,7 @@ export function buildBirdFacts(id: string, edition: BirdFacts['edition']): BirdF
   };
 }
 
-function buildImage(birdId: string, imageOrigin: BirdImage['imageOrigin']): BirdImage {
+function buildImage(birdId: string, imageOrigin: MediaImageEntry['imageOrigin']): MediaImageEntry {
   return {
     birdId,
     imageOrigin,
@@ -63,7 +62,11 @@ function buildRecording(
 }
 
 /** Each file contains its origin, such as "photo", in place of media data. */
-export function storeImage(mediaDirectory: string, birdId: string, origin: BirdImage['imageOrigin']): void {
+export function storeImage(
+  mediaDirectory: string,
+  birdId: string,
+  origin: MediaImageEntry['imageOrigin'],
+): void {
   storeMedia(mediaDirectory, birdId, { images: [buildImage(birdId, origin)], recordings: [] }, origin);
 }
 

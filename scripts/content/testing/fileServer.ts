@@ -1,5 +1,4 @@
 import path from 'node:path';
-
 import { type PackServer, startPackServer } from '../../../dev/packServer';
 import { calculateSha256, writeFileIfChanged } from '../files';
 import type { Pin } from '../pinnedSources';

@@ -1,8 +1,6 @@
 import fs from 'node:fs';
 import path from 'node:path';
-
 import sharp from 'sharp';
-
 import { runFfmpeg } from '../ffmpeg';
 import { writeFileIfChanged } from '../files';
 

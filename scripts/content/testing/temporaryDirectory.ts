@@ -1,7 +1,6 @@
 import fs from 'node:fs';
 import os from 'node:os';
 import path from 'node:path';
-
 import { calculateSha256 } from '../files';
 
 /** Gives each test an empty directory, and returns a function that resolves paths in it. */

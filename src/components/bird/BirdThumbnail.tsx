@@ -5,20 +5,16 @@ import { useColors } from '@/context/ThemeContext';
 import { useMediaSource } from '@/hooks/useMediaSource';
 import { radii, sizes } from '@/theme';
 
-type Props = { bird: Bird; size?: number; borderRadius?: number };
+type Props = { bird: Bird; size?: number };
 
-export const BirdThumbnail = memo(function BirdThumbnail({
-  bird,
-  size = sizes.thumbnail,
-  borderRadius = radii.button,
-}: Props) {
+export const BirdThumbnail = memo(function BirdThumbnail({ bird, size = sizes.thumbnail }: Props) {
   const colors = useColors();
   const getMediaSource = useMediaSource();
   return (
     <Image
       source={getMediaSource(bird.thumbnailFile)}
       accessibilityLabel=""
-      style={{ width: size, height: size, borderRadius, backgroundColor: colors.surfaceStrong }}
+      style={{ width: size, height: size, borderRadius: radii.button, backgroundColor: colors.surfaceStrong }}
     />
   );
 });

@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { ActivityIndicator, ScrollView, StyleSheet, View } from 'react-native';
 import { useServices } from '@/context/ServicesContext';
 import { useColors } from '@/context/ThemeContext';
+import { useAnnouncement } from '@/hooks/useAnnouncement';
 import { useOpenUrl } from '@/hooks/useOpenUrl';
 import { spacing } from '@/theme';
 import { EmptyState } from '../EmptyState';
@@ -14,15 +15,13 @@ const LOAD_TIMEOUT_MS = 20_000;
 export function Article({ url }: { url: string }) {
   const { t } = useTranslation();
   const colors = useColors();
-  const { ArticleView, screenReader } = useServices();
+  const { ArticleView } = useServices();
   const openUrl = useOpenUrl();
   const [isLoading, setIsLoading] = useState(true);
   // Separate from isLoading, because Android reports a load before the error of the same request.
   const [errorMessage, setErrorMessage] = useState<string | null>(null);
 
-  useEffect(() => {
-    if (errorMessage) screenReader.announce(errorMessage);
-  }, [errorMessage, screenReader]);
+  useAnnouncement(errorMessage);
 
   useEffect(() => {
     if (!isLoading || errorMessage) return;

@@ -1,7 +1,7 @@
 import { createBottomTabNavigator, type BottomTabBarProps } from '@react-navigation/bottom-tabs';
 import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { Platform, StyleSheet, View } from 'react-native';
 import type { Bird } from '@/catalog/types';
 import { useColors } from '@/context/ThemeContext';
 import { sizes, spacing } from '@/theme';
@@ -43,7 +43,8 @@ function TabBar({ state, navigation }: BottomTabBarProps) {
         return (
           <Touchable
             key={name}
-            role="tab"
+            // iOS has no trait for a tab, and would read it as plain text.
+            role={Platform.OS === 'ios' ? 'button' : 'tab'}
             label={t(labelKey)}
             aria-selected={isSelected}
             onPress={() => navigation.navigate(name)}

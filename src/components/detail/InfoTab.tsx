@@ -4,7 +4,7 @@ import { useSelectedRecording } from '@/hooks/useSelectedRecording';
 import { spacing } from '@/theme';
 import { BirdFactsSection } from './BirdFactsSection';
 import { BirdHeader } from './BirdHeader';
-import { BirdRecord } from './BirdRecord';
+import { BirdStatistics } from './BirdStatistics';
 import { RecordingCard } from './RecordingCard';
 import { SimilarBirds } from './SimilarBirds';
 import { SongDescription } from './SongDescription';
@@ -19,7 +19,7 @@ export function InfoTab({ bird, width }: { bird: Bird; width: number }) {
         <SongDescription bird={bird} />
         <BirdFactsSection bird={bird} />
         <SimilarBirds bird={bird} />
-        <BirdRecord birdId={bird.id} />
+        <BirdStatistics birdId={bird.id} />
       </View>
     </ScrollView>
   );

@@ -2,7 +2,7 @@ import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import type { Bird, Recording } from '@/catalog/types';
-import { useMixer } from '@/context/AudioContext';
+import { useMixer } from '@/context/MixerContext';
 import { formatRecordingCredit } from '@/i18n/credits';
 import { spacing } from '@/theme';
 import { Card } from '../Card';
@@ -52,8 +52,8 @@ export function RecordingCard({ bird, recording, onSelect }: Props) {
         <Chip
           role="checkbox"
           icon="retweet"
-          label=""
-          spokenLabel={t('detail.loop')}
+          isIconOnly
+          label={t('detail.loop')}
           isSelected={isLooping}
           onPress={() => setIsLooping(!isLooping)}
         />

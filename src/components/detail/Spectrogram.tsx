@@ -10,7 +10,7 @@ import Animated, {
   useSharedValue,
 } from 'react-native-reanimated';
 import type { Recording } from '@/catalog/types';
-import { useMixer } from '@/context/AudioContext';
+import { useMixer } from '@/context/MixerContext';
 import { useColors } from '@/context/ThemeContext';
 import { useMediaSource } from '@/hooks/useMediaSource';
 import { usePlayheadPosition } from '@/hooks/usePlayheadPosition';
@@ -71,6 +71,8 @@ export function Spectrogram({ recording, playbackRate }: { recording: Recording;
           // A keyboard press has no location.
           onPressIn={(event) => (pressedSec.current = (event.nativeEvent.locationX || 0) / WIDTH_PER_SECOND)}
           onPress={seekToPress}
+          // VoiceOver would otherwise simulate a tap in the middle of the recording.
+          onAccessibilityTap={() => mixer.playSolo(recording)}
           style={[styles.plot, { width: recording.durationSec * WIDTH_PER_SECOND }]}
         >
           {[1, 2, 3].map((quarter) => (

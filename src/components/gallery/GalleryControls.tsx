@@ -28,11 +28,11 @@ export function GalleryControls({ bird, positionText, isCaptionVisible, onPrevio
   const navigation = useNavigation();
   const name = bird.names[useLanguage()];
   const { isLandscape, isShort, isLargeText } = useLayout();
-  const insets = useSafeAreaInsets();
+  const { top, right, bottom, left } = useSafeAreaInsets();
   const scrimStyle = { backgroundColor: useColors().scrim };
 
   return (
-    <View style={[styles.overlay, insets]}>
+    <View style={[styles.overlay, { top, right, bottom, left }]}>
       <Row style={styles.topRow}>
         <IconButton label={t('common.close')} icon="times" fill="scrim" onPress={() => navigation.goBack()} />
         <Text aria-hidden variant="bodyStrong" style={[styles.position, scrimStyle]}>

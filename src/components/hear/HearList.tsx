@@ -1,6 +1,6 @@
-import { memo, useMemo, useState } from 'react';
+import { memo, useEffect, useMemo, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, View, type FlatList } from 'react-native';
 import { matchesFilter, NO_FILTER } from '@/catalog/birdFilter';
 import { getSectionLetter } from '@/catalog/collation';
 import type { Bird, Language } from '@/catalog/types';
@@ -37,6 +37,11 @@ export const HearList = memo(function HearList({ selectedBirdId, onSelect, onOpe
     [birds, isSearching, language],
   );
 
+  const listRef = useRef<FlatList<Bird | string>>(null);
+  useEffect(() => {
+    listRef.current?.scrollToOffset({ offset: 0, animated: false });
+  }, [query, filter]);
+
   function showAllBirds() {
     setQuery('');
     setFilter(NO_FILTER);
@@ -49,6 +54,7 @@ export const HearList = memo(function HearList({ selectedBirdId, onSelect, onOpe
       </View>
       <HearFilters filter={filter} onChange={setFilter} />
       <List<Bird | string>
+        ref={listRef}
         data={items}
         keyExtractor={(item) => (typeof item === 'string' ? item : item.id)}
         renderItem={({ item }) =>

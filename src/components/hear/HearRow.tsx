@@ -25,7 +25,7 @@ export const HearRow = memo(function HearRow({ bird, isSelected, onSelect, onOpe
   const { t } = useTranslation();
   const colors = useColors();
   const name = bird.names[useLanguage()];
-  const { isPlaying, togglePlayback } = useBirdPlayback(bird.recordings[0]);
+  const { isPlaying, playbackLabel, togglePlayback } = useBirdPlayback(bird.recordings[0]);
   const idleColor = isSelected ? colors.surface : colors.background;
 
   return (
@@ -36,7 +36,7 @@ export const HearRow = memo(function HearRow({ bird, isSelected, onSelect, onOpe
       ]}
     >
       <Touchable
-        label={t(isPlaying ? 'audio.stopBird' : 'audio.playBird', { name })}
+        label={playbackLabel}
         onPress={() => {
           togglePlayback();
           onSelect(bird.id);
@@ -44,12 +44,14 @@ export const HearRow = memo(function HearRow({ bird, isSelected, onSelect, onOpe
         onLongPress={() => onOpenDetail(bird.id)}
         style={styles.main}
       >
-        <BirdThumbnail bird={bird} />
-        {isPlaying && (
-          <View style={styles.indicator}>
-            <PlayIndicator isPlaying size={28} />
-          </View>
-        )}
+        <View>
+          <BirdThumbnail bird={bird} />
+          {isPlaying && (
+            <View style={styles.indicator}>
+              <PlayIndicator isPlaying size={28} />
+            </View>
+          )}
+        </View>
         <RowContent>
           <BirdNames bird={bird} />
         </RowContent>
@@ -75,5 +77,5 @@ const styles = StyleSheet.create({
     paddingVertical: spacing.sm,
   },
   // On the thumbnail's corner, so that a long name does not reflow when it starts playing.
-  indicator: { position: 'absolute', left: 54, top: '50%', marginTop: 2 },
+  indicator: { position: 'absolute', right: -6, bottom: -2 },
 });

@@ -4,8 +4,8 @@ import { StyleSheet } from 'react-native';
 import { useProgress } from '@/hooks/useProgress';
 import { useToday } from '@/hooks/useToday';
 import { calculateWeekAccuracy } from '@/quiz/history';
-import type { IconName } from '../iconNames';
 import { IconBadge } from '../IconBadge';
+import type { IconName } from '../iconNames';
 import { LinkRow } from '../LinkRow';
 
 type Props = {

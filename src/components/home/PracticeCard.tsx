@@ -8,18 +8,17 @@ import { useBirdList } from '@/hooks/useBirdLists';
 import { useLayout } from '@/hooks/useLayout';
 import { useProgress } from '@/hooks/useProgress';
 import { useSetting } from '@/hooks/useSetting';
-import { useStartSession } from '@/hooks/useStartSession';
 import { useToday } from '@/hooks/useToday';
 import { estimateMinutes, planDailyPractice, type PracticePlan } from '@/practice/practicePlan';
 import { countMasteryLevels } from '@/practice/schedule';
 import { spacing } from '@/theme';
-import { ThumbnailStack } from '../bird/ThumbnailStack';
-import { Button } from '../Button';
+import { ThumbnailRow } from '../bird/ThumbnailRow';
 import { HeroCard } from '../Card';
 import { IconButton } from '../IconButton';
 import { ListPicker } from '../lists/ListPicker';
-import { ProgressRing } from '../ProgressRing';
+import { StartSessionButton } from '../quiz/StartSessionButton';
 import { Row, RowContent } from '../Row';
+import { MasteryRing } from '../statistics/MasteryRing';
 import { Text } from '../Text';
 
 export function PracticeCard() {
@@ -29,23 +28,22 @@ export function PracticeCard() {
   const { todayStart } = useToday();
   const [listId, setListId] = useSetting('practiceListId');
   const { list, birds } = useBirdList(listId);
+  const stats = useProgress('stats');
   const schedule = useProgress('schedule');
-  const startSession = useStartSession();
 
-  const plan = useMemo(() => planDailyPractice(birds, schedule, todayStart), [birds, schedule, todayStart]);
+  const plan = useMemo(
+    () => planDailyPractice(birds, { schedule, stats }, todayStart),
+    [birds, schedule, stats, todayStart],
+  );
   const counts = countMasteryLevels(birds, schedule);
   const masteredText = t('mastery.summary', { count: counts.mastered, total: birds.length });
   const plannedBirds = resolveBirdIds([...plan.newBirdIds, ...plan.reviewBirdIds], birdsById);
-  const isNothingDue = plan.reviewBirdIds.length === 0 && counts.new < birds.length;
+  const isNothingDue = !plannedBirds.some((bird) => bird.id in schedule) && counts.new < birds.length;
 
   return (
     <HeroCard>
       <Row>
-        {!isLargeText && (
-          <ProgressRing size={68} fraction={counts.mastered / Math.max(1, birds.length)} label={masteredText}>
-            <Text variant="title">{counts.mastered}</Text>
-          </ProgressRing>
-        )}
+        <MasteryRing masteredCount={counts.mastered} birdCount={birds.length} />
         <RowContent>
           <Text role="heading" variant="title">
             {t('practice.title')}
@@ -70,15 +68,15 @@ export function PracticeCard() {
       </Row>
       {plannedBirds.length > 0 && (
         <Row>
-          {!isLargeText && <ThumbnailStack birds={plannedBirds} />}
+          {!isLargeText && <ThumbnailRow birds={plannedBirds} />}
           <RowContent>
-            <Button
+            <StartSessionButton
               label={
                 isNothingDue
                   ? t('practice.learnMore', { count: plan.newBirdIds.length })
                   : t('practice.start', { minutes: estimateMinutes(plan) })
               }
-              onPress={() => startSession({ mode: 'practice', plan })}
+              request={{ mode: 'practice', plan }}
             />
           </RowContent>
         </Row>

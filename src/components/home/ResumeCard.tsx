@@ -2,7 +2,7 @@ import { useIsFocused, useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { useProgress, useProgressDispatch } from '@/hooks/useProgress';
 import { getPlayRouteName } from '@/navigation/routes';
-import { getSessionRules } from '@/quiz/session';
+import { getRoundPosition } from '@/quiz/session';
 import { Button } from '../Button';
 import { ButtonRow } from '../ButtonRow';
 import { Card } from '../Card';
@@ -17,7 +17,7 @@ export function ResumeCard() {
   const dispatch = useProgressDispatch();
   if (session?.state !== 'running' || !isFocused) return null;
 
-  const position = { number: session.currentRound + 1, total: getSessionRules(session).rounds };
+  const position = getRoundPosition(session);
   return (
     <Card>
       <FeatureRow icon="pause" title={t(`resume.title.${session.mode}`)} text={t('play.round', position)} />

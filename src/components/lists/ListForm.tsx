@@ -31,7 +31,8 @@ export function ListForm({ savedList, birdIds, hasUnsavedBirds, renderContent, .
 
   function saveList() {
     lists.update((current) => upsertBirdList(current, { id, name: name.trim() || defaultName, birdIds }));
-    navigation.dispatch(StackActions[savedList ? 'popTo' : 'replace']('ListDetail', { listId: id }));
+    const createAction = savedList ? StackActions.popTo : StackActions.replace;
+    navigation.dispatch(createAction('ListDetail', { listId: id }));
   }
 
   return (

@@ -28,7 +28,7 @@ const STATE_COLORS: Record<AnswerState, { fill: ColorName; border: ColorName; co
   missed: { fill: 'background', border: 'correct', content: 'text' },
 };
 /** From this width the label has room for larger text and an icon. */
-const SPACIOUS_LABEL_WIDTH = 156;
+const WIDE_LABEL_MIN_WIDTH = 156;
 
 type Props = {
   bird: Bird;
@@ -51,16 +51,18 @@ export const AnswerCard = memo(function AnswerCard({
   const { t } = useTranslation();
   const colors = useColors();
   const name = bird.names[useLanguage()];
-  const { isPlaying, togglePlayback } = useBirdPlayback(recording);
+  const { isPlaying, playbackLabel, togglePlayback } = useBirdPlayback(recording);
   const { fill, border, content } = STATE_COLORS[state];
   const isChecked = state !== 'unselected' && state !== 'selected';
   const outcome = isChecked && state !== 'neutral' ? state : null;
-  const isSpacious = width - (thumbnailSize ?? 0) >= SPACIOUS_LABEL_WIDTH;
+  const hasWideLabel = width - (thumbnailSize ?? 0) >= WIDE_LABEL_MIN_WIDTH;
 
   const interactionProps = isChecked
     ? {
         label: outcome ? `${name}, ${t(`outcome.${outcome}`)}` : name,
-        accessibilityHint: t(isPlaying ? 'audio.stopBird' : 'audio.playBird', { name }),
+        accessibilityHint: playbackLabel,
+        // Android keeps the Check action if the prop is merely removed.
+        accessibilityActions: [],
         onPress: togglePlayback,
       }
     : {
@@ -84,15 +86,13 @@ export const AnswerCard = memo(function AnswerCard({
           {outcome && <OutcomeBadge outcome={outcome} isOnImage />}
         </View>
       )}
-      <View style={[styles.label, isSpacious && styles.spaciousLabel]}>
-        {thumbnailSize !== undefined && (
-          <BirdThumbnail bird={bird} size={thumbnailSize} borderRadius={radii.chip} />
-        )}
+      <View style={[styles.label, hasWideLabel && styles.wideLabel]}>
+        {thumbnailSize !== undefined && <BirdThumbnail bird={bird} size={thumbnailSize} />}
         <View style={styles.name}>
-          <BirdName bird={bird} variant={isSpacious ? 'bodyStrong' : 'captionStrong'} color={content} />
+          <BirdName bird={bird} variant={hasWideLabel ? 'bodyStrong' : 'captionStrong'} color={content} />
           {outcome && !imageAspectRatio && <OutcomeBadge outcome={outcome} isOnImage={false} />}
         </View>
-        {isSpacious && state !== 'unselected' && (
+        {hasWideLabel && state !== 'unselected' && (
           <Icon name={isChecked ? 'volume-up' : 'check-circle'} color={content} />
         )}
       </View>
@@ -119,7 +119,7 @@ const styles = StyleSheet.create({
     borderTopRightRadius: INNER_RADIUS,
   },
   label: { minHeight: 40, flexDirection: 'row', alignItems: 'center', gap: 6, paddingHorizontal: spacing.xs },
-  spaciousLabel: { paddingHorizontal: spacing.sm },
+  wideLabel: { paddingHorizontal: spacing.sm },
   name: { flex: 1 },
   playIndicator: { position: 'absolute', right: spacing.xs, bottom: 7 },
 });

@@ -6,6 +6,9 @@ import { findRoundRecording, type QuizRound } from '@/quiz/session';
 import { AnswerCard, type AnswerState } from './AnswerCard';
 import { GRID_GAP, type CardLayout } from './roundLayout';
 
+/** Just below 100, so that rounding never wraps the last column. */
+const ROW_PERCENTAGE = 99.99;
+
 type Props = {
   round: QuizRound;
   columnCount: number;
@@ -21,7 +24,7 @@ export function AnswerGrid({ round, columnCount, ...cardProps }: Props) {
     <View style={styles.grid}>
       {resolveBirdIds(round.choiceBirdIds, birdsById).map((bird, index) => (
         // Keyed by position, so that the next round updates the cards instead of mounting new ones.
-        <View key={index} style={[styles.cell, { width: `${99.99 / columnCount}%` }]}>
+        <View key={index} style={[styles.cell, { width: `${ROW_PERCENTAGE / columnCount}%` }]}>
           <AnswerCard
             bird={bird}
             recording={findRoundRecording(round.tracks, bird)}

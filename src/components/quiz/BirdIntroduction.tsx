@@ -1,6 +1,6 @@
 import { useEffect } from 'react';
 import type { Bird } from '@/catalog/types';
-import { useMixer } from '@/context/AudioContext';
+import { useMixer } from '@/context/MixerContext';
 import { useServices } from '@/context/ServicesContext';
 import { useSelectedRecording } from '@/hooks/useSelectedRecording';
 import { BirdImageCard } from '../bird/BirdImageCard';

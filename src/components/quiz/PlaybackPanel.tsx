@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
-import { useMixer } from '@/context/AudioContext';
+import { useMixer } from '@/context/MixerContext';
 import { useLayout } from '@/hooks/useLayout';
 import { useStore } from '@/hooks/useStore';
 import { opacities, spacing } from '@/theme';

@@ -9,12 +9,13 @@ import { ListPicker } from '../lists/ListPicker';
 
 type Props = {
   pool: QuizSettings['pool'];
+  customPool: string[];
   list: BirdList | undefined;
   birdCount: number;
   onChange: (changes: Partial<QuizSettings>) => void;
 };
 
-export function PoolChips({ pool, list, birdCount, onChange }: Props) {
+export function PoolChips({ pool, customPool, list, birdCount, onChange }: Props) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { birds } = useCatalog();
@@ -22,7 +23,7 @@ export function PoolChips({ pool, list, birdCount, onChange }: Props) {
   const selectAllBirds = () => onChange({ pool: 'all', listId: null });
 
   function openPoolPicker() {
-    onChange({ pool: pool === 'all' ? [] : pool, listId: null });
+    onChange({ pool: customPool, listId: null });
     navigation.navigate('PoolPicker');
   }
 

@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { useMixer } from '@/context/AudioContext';
+import { useMixer } from '@/context/MixerContext';
 import { useProgressDispatch } from '@/hooks/useProgress';
 import { spacing } from '@/theme';
 import { IconButton } from '../IconButton';

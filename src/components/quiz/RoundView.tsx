@@ -2,7 +2,8 @@ import { useEffect, useMemo, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { useMixer } from '@/context/AudioContext';
+import { useMixer } from '@/context/MixerContext';
+import type { DoubleTapGuard } from '@/hooks/useDoubleTapGuard';
 import { useLayout } from '@/hooks/useLayout';
 import { useRoundActions } from '@/hooks/useRoundActions';
 import { countRemainingReplays, getSessionRules, type QuizRound, type QuizSession } from '@/quiz/session';
@@ -14,16 +15,20 @@ import { ReplayButton } from './ReplayButton';
 import { RoundButtons } from './RoundButtons';
 import { calculateRoundLayout } from './roundLayout';
 
-export function RoundView({ session, round }: { session: QuizSession; round: QuizRound }) {
+type Props = { session: QuizSession; round: QuizRound; runGuarded: DoubleTapGuard };
+
+export function RoundView({ session, round, runGuarded }: Props) {
   const { t } = useTranslation();
   const mixer = useMixer();
-  const actions = useRoundActions(round);
+  const actions = useRoundActions(round, runGuarded);
   const { simultaneous, replays, showImages } = getSessionRules(session);
   const layout = useRoundLayout(simultaneous, round.choiceBirdIds.length, showImages);
 
   // With large text the answers scroll, and the panel above them would change out of view.
   const scrollViewRef = useRef<ScrollView>(null);
-  useEffect(() => scrollViewRef.current?.scrollTo({ y: 0 }), [round.index, round.checked]);
+  useEffect(() => {
+    scrollViewRef.current?.scrollTo({ y: 0 });
+  }, [round.index, round.checked]);
 
   const panel = round.checked ? (
     <FeedbackPanel round={round} size={layout.panelSize} style={styles.panel} />
@@ -71,10 +76,10 @@ export function RoundView({ session, round }: { session: QuizSession; round: Qui
 }
 
 function useRoundLayout(targetCount: number, choiceCount: number, showImages: boolean) {
-  const { fontScale, isWide, ...window } = useLayout();
+  const { fontScale, isWide, ...windowSize } = useLayout();
   const insets = useSafeAreaInsets();
-  const width = window.width - insets.left - insets.right;
-  const height = window.height - insets.top - insets.bottom;
+  const width = windowSize.width - insets.left - insets.right;
+  const height = windowSize.height - insets.top - insets.bottom;
   return useMemo(
     () => calculateRoundLayout({ width, height, fontScale, isWide, targetCount, choiceCount, showImages }),
     [width, height, fontScale, isWide, targetCount, choiceCount, showImages],

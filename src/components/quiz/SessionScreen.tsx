@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, type View } from 'react-native';
 import { useServices } from '@/context/ServicesContext';
 import { useProgressDispatch } from '@/hooks/useProgress';
-import { getSessionRules, type QuizSession } from '@/quiz/session';
+import { getRoundPosition, type QuizSession } from '@/quiz/session';
 import { LeaveGuard } from '../LeaveGuard';
 import { ProgressBar } from '../ProgressBar';
 import { Screen } from '../Screen';
@@ -20,7 +20,7 @@ export function SessionScreen({ session, title, ...screenProps }: Props) {
   const { screenReader } = useServices();
   const dispatch = useProgressDispatch();
   const titleRef = useRef<View>(null);
-  const position = { number: session.currentRound + 1, total: getSessionRules(session).rounds };
+  const position = getRoundPosition(session);
 
   useEffect(() => {
     if (titleRef.current && screenReader.isEnabled.getState()) screenReader.moveFocus(titleRef.current);

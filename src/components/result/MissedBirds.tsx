@@ -2,20 +2,18 @@ import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import type { Bird } from '@/catalog/types';
 import { useCatalog } from '@/context/CatalogContext';
-import { useStartSession } from '@/hooks/useStartSession';
 import { findRoundConfusion } from '@/practice/confusionPairs';
 import { collectMissedBirds } from '@/quiz/scoring';
 import { findRoundRecording, type QuizRound, type QuizSession } from '@/quiz/session';
 import { PlayableBirdCard } from '../bird/PlayableBirdCard';
-import { Button } from '../Button';
 import { Card } from '../Card';
 import { FeatureRow } from '../FeatureRow';
+import { StartSessionButton } from '../quiz/StartSessionButton';
 import { Section } from '../Section';
 
 export function MissedBirds({ session }: { session: QuizSession }) {
   const { t } = useTranslation();
   const { birdsById } = useCatalog();
-  const startSession = useStartSession('replace');
   const roundsByBirdId = collectMissedBirds(session);
 
   if (roundsByBirdId.size === 0) {
@@ -31,16 +29,15 @@ export function MissedBirds({ session }: { session: QuizSession }) {
         const bird = birdsById.get(birdId);
         return bird && <MissedBirdCard key={birdId} bird={bird} round={round} />;
       })}
-      <Button
+      <StartSessionButton
         variant="secondary"
         icon="headphones"
         label={t('result.practiseMissed', { count: roundsByBirdId.size })}
-        onPress={() =>
-          startSession({
-            mode: 'practice',
-            plan: { reviewBirdIds: [...roundsByBirdId.keys()], newBirdIds: [] },
-          })
-        }
+        request={{
+          mode: 'practice',
+          plan: { reviewBirdIds: [...roundsByBirdId.keys()], newBirdIds: [] },
+        }}
+        shouldReplaceScreen
       />
     </Section>
   );
@@ -51,7 +48,7 @@ function MissedBirdCard({ bird, round }: { bird: Bird; round: QuizRound }) {
   const navigation = useNavigation();
   const { birdsById, getBirdName } = useCatalog();
   const recording = findRoundRecording(round.tracks, bird);
-  const typedNote = round.typedAnswer && t('result.typed', { text: round.typedAnswer });
+  const typedNote = round.typedAnswer ? t('result.typed', { text: round.typedAnswer }) : undefined;
   const birdIds = findRoundConfusion(round);
   if (!birdIds || !birdsById.has(birdIds[1]))
     return <PlayableBirdCard bird={bird} recording={recording} note={typedNote} />;

@@ -1,6 +1,7 @@
 import type { TFunction } from 'i18next';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import { useCatalog } from '@/context/CatalogContext';
 import { useLayout } from '@/hooks/useLayout';
 import { formatPercentage } from '@/i18n/format';
 import {
@@ -8,7 +9,7 @@ import {
   calculateMaxScore,
   calculatePercentage,
   isSessionPassed,
-  listBirdIdsByOutcome,
+  listCorrectBirdIds,
   PAIR_DRILL_PASS_SCORE,
 } from '@/quiz/scoring';
 import { getSessionRules, type QuizSession } from '@/quiz/session';
@@ -27,6 +28,7 @@ const RATINGS = [
 export function ResultSummary({ session }: { session: QuizSession }) {
   const { t } = useTranslation();
   const { isShort, isLargeText } = useLayout();
+  const { getBirdName } = useCatalog();
   const maxScore = calculateMaxScore(session);
   const percentage = calculatePercentage(session.score, maxScore);
   const percentageText = formatPercentage(percentage, t);
@@ -59,6 +61,11 @@ export function ResultSummary({ session }: { session: QuizSession }) {
       <Text color="textSecondary" isCentered>
         {message}
       </Text>
+      {session.excludedBirdIds.length > 0 && (
+        <Notice
+          message={t('result.excluded', { names: session.excludedBirdIds.map(getBirdName).join(', ') })}
+        />
+      )}
       {session.endedEarly && <Notice isError message={t('result.endedEarly')} />}
     </View>
   );
@@ -84,7 +91,7 @@ function describeResult(
     };
   }
   const { simultaneous } = getSessionRules(session);
-  const correctCount = session.rounds.flatMap((round) => listBirdIdsByOutcome(round, 'correct')).length;
+  const correctCount = listCorrectBirdIds(session).length;
   const rating = RATINGS.find(({ minPercentage }) => percentage >= minPercentage)?.key ?? 'low';
   return {
     title: t(`result.rating.${rating}`),

@@ -3,13 +3,12 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { getLicenseUrl } from '@/catalog/licenseUrl';
 import type { Bird } from '@/catalog/types';
-import { useOpenUrl } from '@/hooks/useOpenUrl';
 import { formatImageCredit, formatRecordingCredit } from '@/i18n/credits';
 import { BirdName } from '../bird/BirdName';
 import { BirdThumbnail } from '../bird/BirdThumbnail';
 import { Card } from '../Card';
-import { Chip } from '../Chip';
 import { ChipRow } from '../ChipRow';
+import { ExternalLink } from '../ExternalLink';
 import { Row, RowContent } from '../Row';
 import { Text } from '../Text';
 
@@ -48,7 +47,6 @@ type FileCreditProps = { textParts: (string | false)[]; license: string; sourceU
 
 function FileCredit({ textParts, license, sourceUrl }: FileCreditProps) {
   const { t } = useTranslation();
-  const openUrl = useOpenUrl();
   const links = [
     { label: t('credits.source'), url: sourceUrl },
     { label: t('credits.license'), url: getLicenseUrl(license) },
@@ -57,18 +55,7 @@ function FileCredit({ textParts, license, sourceUrl }: FileCreditProps) {
     <View>
       <Text variant="caption">{textParts.filter(Boolean).join(' · ')}</Text>
       <ChipRow>
-        {links.map(
-          ({ label, url }) =>
-            url && (
-              <Chip
-                key={label}
-                role="button"
-                icon="external-link-alt"
-                label={label}
-                onPress={() => openUrl(url)}
-              />
-            ),
-        )}
+        {links.map(({ label, url }) => url && <ExternalLink key={label} label={label} url={url} />)}
       </ChipRow>
     </View>
   );

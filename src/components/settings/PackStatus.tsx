@@ -1,8 +1,8 @@
 import { useTranslation } from 'react-i18next';
 import { useLanguage } from '@/context/LanguageContext';
 import { usePackManager } from '@/context/PackContext';
-import { usePackUpdate } from '@/hooks/usePackUpdate';
 import { useDoubleTapGuard } from '@/hooks/useDoubleTapGuard';
+import { usePackUpdate } from '@/hooks/usePackUpdate';
 import { useSetting } from '@/hooks/useSetting';
 import { useStore } from '@/hooks/useStore';
 import { formatMegabytes } from '@/i18n/format';
@@ -23,6 +23,8 @@ export function PackStatus() {
   const runGuarded = useDoubleTapGuard();
   if (!updatePack) return <Notice message={t('pack.unavailable')} />;
 
+  const isComplete = pack?.missingFiles.size === 0;
+  const installedNotice = <Notice message={t('pack.installed', { contentVersion })} />;
   const startUpdate = () => runGuarded(updatePack);
   const cancelButton = (
     <Button
@@ -57,12 +59,13 @@ export function PackStatus() {
     case 'failed':
       return (
         <>
+          {isComplete && installedNotice}
           <Notice isError message={t(`pack.error.${download.errorCode}`)} />
           <Button label={t('common.retry')} onPress={startUpdate} />
         </>
       );
   }
-  if (!pack || pack.missingFiles.size > 0) {
+  if (!isComplete) {
     return (
       <>
         <Notice message={t(pack ? 'pack.filesMissing' : 'pack.notInstalled')} />
@@ -76,7 +79,7 @@ export function PackStatus() {
   }
   return (
     <>
-      <Notice message={t('pack.installed', { contentVersion })} />
+      {installedNotice}
       <Button variant="secondary" label={t('pack.check')} onPress={startUpdate} />
     </>
   );

@@ -5,15 +5,19 @@ import { useColors } from '@/context/ThemeContext';
 import { useSetting } from '@/hooks/useSetting';
 import { formatPercentage } from '@/i18n/format';
 import { sizes } from '@/theme';
+import { Adjustable } from '../Adjustable';
 import { Icon } from '../Icon';
 import { Row, RowContent } from '../Row';
 import { Text } from '../Text';
+
+const PERCENTAGE_STEP = 10;
 
 export function VolumeControl() {
   const { t } = useTranslation();
   const colors = useColors();
   const [volume, setVolume] = useSetting('volume');
   const percentage = Math.round(volume * 100);
+  const setPercentage = (value: number) => setVolume(value / 100);
   const percentageText = formatPercentage(percentage, t);
 
   return (
@@ -26,24 +30,32 @@ export function VolumeControl() {
       </Row>
       <Row>
         <Icon name={volume === 0 ? 'volume-mute' : 'volume-down'} color="textSecondary" />
-        <Slider
-          aria-label={t('settings.volume')}
-          aria-valuenow={percentage}
-          aria-valuetext={percentageText}
-          maximumValue={100}
-          step={10}
-          tapToSeek
+        <Adjustable
+          label={t('settings.volume')}
           value={percentage}
-          onValueChange={(value) => setVolume(value / 100)}
-          minimumTrackTintColor={colors.primary}
-          maximumTrackTintColor={colors.badge}
-          thumbTintColor={colors.primary}
-          style={styles.slider}
-        />
+          valueText={percentageText}
+          min={0}
+          max={100}
+          step={PERCENTAGE_STEP}
+          onChange={setPercentage}
+          style={styles.fill}
+        >
+          <Slider
+            maximumValue={100}
+            step={PERCENTAGE_STEP}
+            tapToSeek
+            value={percentage}
+            onValueChange={setPercentage}
+            minimumTrackTintColor={colors.primary}
+            maximumTrackTintColor={colors.badge}
+            thumbTintColor={colors.primary}
+            style={styles.slider}
+          />
+        </Adjustable>
         <Icon name="volume-up" color="textSecondary" />
       </Row>
     </View>
   );
 }
 
-const styles = StyleSheet.create({ slider: { flex: 1, height: sizes.touchTarget } });
+const styles = StyleSheet.create({ fill: { flex: 1 }, slider: { height: sizes.touchTarget } });

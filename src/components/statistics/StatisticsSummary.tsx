@@ -4,22 +4,20 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useCatalog } from '@/context/CatalogContext';
 import { useConfusionPairs } from '@/hooks/useConfusionPairs';
-import { useLayout } from '@/hooks/useLayout';
 import { useProgress } from '@/hooks/useProgress';
 import { countMasteryLevels } from '@/practice/schedule';
 import { spacing } from '@/theme';
 import { Card } from '../Card';
 import { IconBadge } from '../IconBadge';
 import { LinkRow } from '../LinkRow';
-import { ProgressRing } from '../ProgressRing';
 import { Row, RowContent } from '../Row';
 import { Text } from '../Text';
 import { AccuracyChart } from './AccuracyChart';
+import { MasteryRing } from './MasteryRing';
 
 export const StatisticsSummary = memo(function StatisticsSummary() {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const { isLargeText } = useLayout();
   const { birds } = useCatalog();
   const counts = countMasteryLevels(birds, useProgress('schedule'));
   const pairCount = useConfusionPairs().length;
@@ -29,11 +27,7 @@ export const StatisticsSummary = memo(function StatisticsSummary() {
     <View style={styles.summary}>
       <Card>
         <Row>
-          {!isLargeText && (
-            <ProgressRing size={72} fraction={counts.mastered / birds.length} label={masteredText}>
-              <Text variant="title">{counts.mastered}</Text>
-            </ProgressRing>
-          )}
+          <MasteryRing masteredCount={counts.mastered} birdCount={birds.length} />
           <RowContent accessible>
             <Text variant="title">{masteredText}</Text>
             <Text>{`${t('mastery.learningCount', { count: counts.learning })} · ${t('practice.newCount', { count: counts.new })}`}</Text>

@@ -7,7 +7,7 @@ import { Section } from '../Section';
 import { SuccessRate } from '../statistics/SuccessRate';
 import { Text } from '../Text';
 
-export function BirdRecord({ birdId }: { birdId: string }) {
+export function BirdStatistics({ birdId }: { birdId: string }) {
   const { t } = useTranslation();
   const { today } = useToday();
   const stat = useProgress('stats')[birdId];

@@ -12,7 +12,7 @@ import { useStorage } from './StorageContext';
 const [MixerContext, useMixer] = createRequiredContext<AudioMixer>('MixerContext');
 export { useMixer };
 
-export function AudioProvider({ children }: { children: ReactNode }) {
+export function MixerProvider({ children }: { children: ReactNode }) {
   const { t } = useTranslation();
   const { createPlayer } = useServices();
   const { settings, logError } = useStorage();
