@@ -1,7 +1,7 @@
 import { Dimensions } from 'react-native';
-import { lightColors } from '@/theme';
+import { lightColors, typography } from '@/theme';
 
-/** Imitates the system font size, which react-native-web fixes at 1. Call it after the app's styles are created. */
+/** Imitates the system font size, which react-native-web fixes at 1. Call it before the app is first rendered. */
 export function applyFontScale(fontScale: number): void {
   const getDimensions = Dimensions.get.bind(Dimensions);
   const addListener = Dimensions.addEventListener.bind(Dimensions);
@@ -9,12 +9,9 @@ export function applyFontScale(fontScale: number): void {
   Dimensions.addEventListener = (type, listener) =>
     addListener(type, ({ window, screen }) => listener({ window: { ...window, fontScale }, screen }));
 
-  for (const rule of [...document.styleSheets].flatMap((sheet) => [...sheet.cssRules])) {
-    if (!(rule instanceof CSSStyleRule)) continue;
-    for (const property of ['font-size', 'line-height']) {
-      const value = rule.style.getPropertyValue(property);
-      if (value.endsWith('px')) rule.style.setProperty(property, `${parseFloat(value) * fontScale}px`);
-    }
+  for (const style of Object.values(typography)) {
+    style.fontSize *= fontScale;
+    style.lineHeight *= fontScale;
   }
 }
 

@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View, type StyleProp, type ViewStyle } from 'react-native';
 import { clampValue } from '@/clampValue';
+import { useTranslation } from '@/context/LanguageContext';
 
 export type AdjustableProps = {
   label: string;

@@ -1,8 +1,8 @@
 import type { ReactNode } from 'react';
 import { ErrorBoundary, type FallbackProps } from 'react-error-boundary';
-import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet } from 'react-native';
 import { SafeAreaView } from 'react-native-safe-area-context';
+import { useTranslation } from '@/context/LanguageContext';
 import { useStorage } from '@/context/StorageContext';
 import { useColors } from '@/context/ThemeContext';
 import { spacing } from '@/theme';

@@ -1,8 +1,8 @@
 import { useNavigation } from '@react-navigation/native';
-import type { ReactNode, Ref } from 'react';
-import { useTranslation } from 'react-i18next';
+import { memo, type ReactNode, type Ref } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useTranslation } from '@/context/LanguageContext';
 import { useColors } from '@/context/ThemeContext';
 import { sizes, spacing } from '@/theme';
 import { IconButton } from './IconButton';
@@ -15,7 +15,12 @@ export type HeaderProps = {
   titleRef?: Ref<View>;
 };
 
-export function Header({ title, backButton = 'back', headerAction, titleRef }: HeaderProps) {
+export const Header = memo(function Header({
+  title,
+  backButton = 'back',
+  headerAction,
+  titleRef,
+}: HeaderProps) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const colors = useColors();
@@ -41,7 +46,7 @@ export function Header({ title, backButton = 'back', headerAction, titleRef }: H
       <View style={styles.side}>{headerAction}</View>
     </View>
   );
-}
+});
 
 const styles = StyleSheet.create({
   header: { flexDirection: 'row', alignItems: 'center' },

@@ -12,7 +12,7 @@ type Props<Item> = FlatListProps<Item> & {
 export function List<Item>({ variant = 'rows', ...listProps }: Props<Item>) {
   return (
     <FlatList
-      windowSize={5}
+      windowSize={3}
       onScrollBeginDrag={() => Keyboard.dismiss()}
       keyboardShouldPersistTaps="handled"
       contentContainerStyle={[styles.content, variant === 'cards' && styles.cards]}

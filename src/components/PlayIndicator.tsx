@@ -1,4 +1,4 @@
-import { useEffect } from 'react';
+import { memo, useEffect } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Animated, { useAnimatedStyle, useSharedValue, withRepeat, withTiming } from 'react-native-reanimated';
 import { useColors } from '@/context/ThemeContext';
@@ -10,14 +10,14 @@ const PULSE_DURATION_MS = 1200;
 type Props = { isPlaying: boolean; size: number; playingIcon?: 'stop' | 'pause' };
 
 /** The disc of a play control. It is not pressable, so that it can sit inside a pressable row. */
-export function PlayIndicator({ isPlaying, size, playingIcon = 'stop' }: Props) {
+export const PlayIndicator = memo(function PlayIndicator({ isPlaying, size, playingIcon = 'stop' }: Props) {
   return (
     <View>
       {isPlaying && <PulseRing />}
       <IconBadge icon={isPlaying ? playingIcon : 'play'} size={size} fill="primary" color="onFill" />
     </View>
   );
-}
+});
 
 function PulseRing() {
   const colors = useColors();

@@ -1,5 +1,5 @@
-import { useTranslation } from 'react-i18next';
 import { useCatalog } from '@/context/CatalogContext';
+import { useTranslation } from '@/context/LanguageContext';
 import { useServices } from '@/context/ServicesContext';
 import { IconButton } from './IconButton';
 import { TextField } from './TextField';

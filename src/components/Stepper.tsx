@@ -1,5 +1,5 @@
-import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
+import { useTranslation } from '@/context/LanguageContext';
 import { useServices } from '@/context/ServicesContext';
 import { spacing } from '@/theme';
 import { Adjustable, type AdjustableProps } from './Adjustable';

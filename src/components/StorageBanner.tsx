@@ -1,7 +1,7 @@
 import { useIsFocused } from '@react-navigation/native';
 import { memo, useCallback, useEffect } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
+import { useTranslation } from '@/context/LanguageContext';
 import { useStorage } from '@/context/StorageContext';
 import { useColors } from '@/context/ThemeContext';
 import { useAnnouncement } from '@/hooks/useAnnouncement';

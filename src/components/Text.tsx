@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { Text as NativeText, StyleSheet, type TextProps } from 'react-native';
 import { useColors } from '@/context/ThemeContext';
 import { typography, type ColorName } from '@/theme';
@@ -6,7 +7,13 @@ export type TextVariant = keyof typeof typography;
 
 type Props = TextProps & { variant?: TextVariant; color?: ColorName; isCentered?: boolean };
 
-export function Text({ variant = 'body', color = 'text', isCentered = false, style, ...textProps }: Props) {
+export const Text = memo(function Text({
+  variant = 'body',
+  color = 'text',
+  isCentered = false,
+  style,
+  ...textProps
+}: Props) {
   const colors = useColors();
   return (
     <NativeText
@@ -16,6 +23,6 @@ export function Text({ variant = 'body', color = 'text', isCentered = false, sty
       {...textProps}
     />
   );
-}
+});
 
 const styles = StyleSheet.create({ ...typography, centered: { textAlign: 'center' } });

@@ -1,14 +1,20 @@
 import { useLocales } from 'expo-localization';
+import type { TFunction } from 'i18next';
 import { useMemo, type ReactNode } from 'react';
-import { I18nextProvider } from 'react-i18next';
 import type { Language } from '@/catalog/types';
 import { useSetting } from '@/hooks/useSetting';
 import { createI18n } from '@/i18n/createI18n';
 import { resolveSystemLanguage } from '@/i18n/systemLanguage';
 import { createRequiredContext } from './createRequiredContext';
 
-const [LanguageContext, useLanguage] = createRequiredContext<Language>('LanguageContext');
-export { useLanguage };
+const [LanguageContext, useTranslation] = createRequiredContext<{ language: Language; t: TFunction }>(
+  'LanguageContext',
+);
+export { useTranslation };
+
+export function useLanguage(): Language {
+  return useTranslation().language;
+}
 
 export function LanguageProvider({ children }: { children: ReactNode }) {
   const [setting] = useSetting('language');
@@ -16,11 +22,7 @@ export function LanguageProvider({ children }: { children: ReactNode }) {
   const language =
     setting === 'system' ? resolveSystemLanguage(locales.map((locale) => locale.languageTag)) : setting;
   // One instance per language changes bird names and interface text in the same render.
-  const i18n = useMemo(() => createI18n(language), [language]);
+  const translation = useMemo(() => ({ language, t: createI18n(language).t }), [language]);
 
-  return (
-    <LanguageContext value={language}>
-      <I18nextProvider i18n={i18n}>{children}</I18nextProvider>
-    </LanguageContext>
-  );
+  return <LanguageContext value={translation}>{children}</LanguageContext>;
 }

@@ -1,11 +1,11 @@
 import { useEffect, useState, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { AppState } from 'react-native';
 import { AudioMixer } from '@/audio/AudioMixer';
 import { useMediaSource } from '@/hooks/useMediaSource';
 import { useStableCallback } from '@/hooks/useStableCallback';
 import { useToast } from '@/hooks/useToast';
 import { createRequiredContext } from './createRequiredContext';
+import { useTranslation } from './LanguageContext';
 import { useServices } from './ServicesContext';
 import { useStorage } from './StorageContext';
 

@@ -1,10 +1,10 @@
 import { useKeepAwake } from 'expo-keep-awake';
 import { useEffect, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { useStoreSelector } from '@/hooks/useStore';
 import { useToast } from '@/hooks/useToast';
 import type { PackManager } from '@/pack/PackManager';
 import { createRequiredContext } from './createRequiredContext';
+import { useTranslation } from './LanguageContext';
 
 const [PackContext, usePackManager] = createRequiredContext<PackManager>('PackContext');
 export { usePackManager };

@@ -1,10 +1,9 @@
 import { useMemo } from 'react';
-import { useTranslation } from 'react-i18next';
 import { MONTHS } from '@/catalog/months';
 import { HABITAT_TAGS, type Bird } from '@/catalog/types';
 import { HABITAT_ICONS, type IconName } from '@/components/iconNames';
 import { useCatalog } from '@/context/CatalogContext';
-import { useLanguage } from '@/context/LanguageContext';
+import { useLanguage, useTranslation } from '@/context/LanguageContext';
 import { useStorage } from '@/context/StorageContext';
 import { formatMonth } from '@/i18n/format';
 import type { BirdList } from '@/practice/birdLists';

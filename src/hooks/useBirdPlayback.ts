@@ -1,6 +1,6 @@
-import { useTranslation } from 'react-i18next';
 import type { Recording } from '@/catalog/types';
 import { useCatalog } from '@/context/CatalogContext';
+import { useTranslation } from '@/context/LanguageContext';
 import { useMixer } from '@/context/MixerContext';
 import { useStoreSelector } from './useStore';
 

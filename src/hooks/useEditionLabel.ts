@@ -1,5 +1,5 @@
-import { useTranslation } from 'react-i18next';
 import { useCatalog } from '@/context/CatalogContext';
+import { useTranslation } from '@/context/LanguageContext';
 import { useSetting } from './useSetting';
 
 /** Returns the edition and its count of playable birds, such as "Light · 40 birds". */

@@ -1,5 +1,5 @@
-import { useTranslation } from 'react-i18next';
 import { Linking } from 'react-native';
+import { useTranslation } from '@/context/LanguageContext';
 import { useStorage } from '@/context/StorageContext';
 import { useToast } from './useToast';
 

@@ -1,7 +1,7 @@
 import { StackActions, useNavigation } from '@react-navigation/native';
 import { notificationAsync, NotificationFeedbackType } from 'expo-haptics';
-import { useTranslation } from 'react-i18next';
 import { useCatalog } from '@/context/CatalogContext';
+import { useTranslation } from '@/context/LanguageContext';
 import { useMixer } from '@/context/MixerContext';
 import { useServices } from '@/context/ServicesContext';
 import { useStorage } from '@/context/StorageContext';

@@ -3,35 +3,38 @@ import { useEffect, useState } from 'react';
 import { useCatalog } from '@/context/CatalogContext';
 import { useMixer } from '@/context/MixerContext';
 import { useServices } from '@/context/ServicesContext';
-import {
-  findRoundRecording,
-  listPendingIntroductions,
-  type QuizRound,
-  type QuizSession,
-} from '@/quiz/session';
+import { useStorage } from '@/context/StorageContext';
+import { findRoundRecording, listPendingIntroductions, type QuizRound } from '@/quiz/session';
 import { useProgressDispatch } from './useProgress';
 import { useStableCallback } from './useStableCallback';
 
+/** Lets the feedback appear before up to six players are created. */
+const PRELOAD_DELAY_MS = 200;
+
+type Tracks = QuizRound['tracks'];
+
 type Options = {
-  session: QuizSession;
-  round: QuizRound;
+  isLooping: boolean;
   /** The round that is current on mount then waits for Play. */
   isResumed: boolean;
   onAutoplay: () => void;
 };
 
-/** Keeps the session's unchecked round loaded, also during the previous round's feedback, and starts it in its turn. */
-export function useRoundAudio({ session, round, isResumed, onAutoplay }: Options): void {
+/**
+ * Loads the next round while feedback shows, and starts each round in its turn.
+ * It follows the progress store directly, so that the sound does not wait for a render.
+ */
+export function useRoundAudio({ isLooping, isResumed, onAutoplay }: Options): void {
   const mixer = useMixer();
   const { birdsById } = useCatalog();
   const { screenReader } = useServices();
+  const { progress } = useStorage();
   const dispatch = useProgressDispatch();
-  const [resumedRoundIndex] = useState(isResumed ? round.index : null);
+  const [resumedRoundIndex] = useState(isResumed ? progress.getState().session?.currentRound : undefined);
+  const startAutoplay = useStableCallback(onAutoplay);
   useKeepAwake(undefined, { suppressDeactivateWarnings: true });
 
-  const uncheckedTracks = session.rounds.find(({ checked }) => !checked)?.tracks;
-
-  const loadTracks = useStableCallback((tracks: QuizRound['tracks']) => {
+  const loadMix = useStableCallback((tracks: Tracks) => {
     const excludeBird = (birdId: string) => dispatch({ type: 'excludeBird', birdId });
     const mixTracks = [];
     for (const { birdId, offsetSec } of tracks) {
@@ -43,20 +46,41 @@ export function useRoundAudio({ session, round, isResumed, onAutoplay }: Options
       }
       mixTracks.push({ recording: findRoundRecording(tracks, bird), offsetSec });
     }
-    mixer.loadMix({ tracks: mixTracks, isLooping: session.mode !== 'exam', onUnreadable: excludeBird });
+    mixer.loadMix({ tracks: mixTracks, isLooping, onUnreadable: excludeBird });
   });
 
   useEffect(() => {
-    if (uncheckedTracks) loadTracks(uncheckedTracks);
-    return () => mixer.releaseMix();
-  }, [uncheckedTracks, loadTracks, mixer]);
+    let loadedTracks: Tracks | undefined;
+    let startedTracks: Tracks | undefined;
+    let preloadTimer: ReturnType<typeof setTimeout> | undefined;
 
-  const isAwaitingAnswer = !round.checked && listPendingIntroductions(session, round).length === 0;
-  const autoplayTracks = isAwaitingAnswer && round.index !== resumedRoundIndex ? round.tracks : null;
-  const startAutoplay = useStableCallback(onAutoplay);
+    function ensureLoaded(tracks: Tracks) {
+      if (tracks === loadedTracks) return;
+      loadedTracks = tracks;
+      loadMix(tracks);
+    }
 
-  useEffect(() => {
-    // The mix would mask the screen reader's speech.
-    if (autoplayTracks && !screenReader.isEnabled.getState()) startAutoplay();
-  }, [autoplayTracks, screenReader, startAutoplay]);
+    function followSession() {
+      clearTimeout(preloadTimer);
+      const { session } = progress.getState();
+      const round = session?.rounds.find(({ checked }) => !checked);
+      if (!session || !round || round.tracks === startedTracks) return;
+      if (round.index > session.currentRound || listPendingIntroductions(session, round).length > 0) {
+        preloadTimer = setTimeout(() => ensureLoaded(round.tracks), PRELOAD_DELAY_MS);
+        return;
+      }
+      startedTracks = round.tracks;
+      ensureLoaded(round.tracks);
+      // The mix would mask a screen reader's speech.
+      if (round.index !== resumedRoundIndex && !screenReader.isEnabled.getState()) startAutoplay();
+    }
+
+    const unsubscribe = progress.subscribe(followSession);
+    followSession();
+    return () => {
+      unsubscribe();
+      clearTimeout(preloadTimer);
+      mixer.releaseMix();
+    };
+  }, [progress, mixer, screenReader, loadMix, startAutoplay, resumedRoundIndex]);
 }

@@ -1,5 +1,5 @@
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
+import { useTranslation } from '@/context/LanguageContext';
 import { useServices } from '@/context/ServicesContext';
 import { useStorage } from '@/context/StorageContext';
 import { useDoubleTapGuard } from './useDoubleTapGuard';

@@ -45,28 +45,28 @@ export function AppNavigator() {
           <RouteAudioScope routeKey={state.routes[state.index]?.key}>{children}</RouteAudioScope>
         )}
       >
-        <Stack.Screen name="Home" component={HomeScreen} />
-        <Stack.Screen name="Hear" component={HearScreen} />
-        <Stack.Screen name="BirdDetail" component={BirdDetailScreen} />
-        <Stack.Screen name="Gallery" component={GalleryScreen} />
-        <Stack.Screen name="QuizSetup" component={QuizSetupScreen} />
-        <Stack.Screen name="PoolPicker" component={PoolPickerScreen} />
-        <Stack.Screen name="QuizPlay" component={QuizPlayScreen} />
-        <Stack.Screen name="QuizResult" component={QuizResultScreen} />
-        <Stack.Screen name="ExamSetup" component={ExamSetupScreen} />
-        <Stack.Screen name="ExamPlay" component={ExamPlayScreen} />
-        <Stack.Screen name="Statistics" component={StatisticsScreen} />
-        <Stack.Screen name="ConfusionPairs" component={ConfusionPairsScreen} />
-        <Stack.Screen name="Compare" component={CompareScreen} />
-        <Stack.Screen name="Lists" component={ListsScreen} />
-        <Stack.Screen name="ListDetail" component={ListDetailScreen} />
-        <Stack.Screen name="ListEdit" component={ListEditScreen} />
-        <Stack.Screen name="ListPaste" component={ListPasteScreen} />
-        <Stack.Screen name="Settings" component={SettingsScreen} />
-        <Stack.Screen name="Unlock" component={UnlockScreen} />
-        <Stack.Screen name="Credits" component={CreditsScreen} />
-        <Stack.Screen name="Privacy" component={PrivacyScreen} />
-        <Stack.Screen name="ErrorLog" component={ErrorLogScreen} />
+        <Stack.Screen name="Home" getComponent={() => HomeScreen} />
+        <Stack.Screen name="Hear" getComponent={() => HearScreen} />
+        <Stack.Screen name="BirdDetail" getComponent={() => BirdDetailScreen} />
+        <Stack.Screen name="Gallery" getComponent={() => GalleryScreen} />
+        <Stack.Screen name="QuizSetup" getComponent={() => QuizSetupScreen} />
+        <Stack.Screen name="PoolPicker" getComponent={() => PoolPickerScreen} />
+        <Stack.Screen name="QuizPlay" getComponent={() => QuizPlayScreen} />
+        <Stack.Screen name="QuizResult" getComponent={() => QuizResultScreen} />
+        <Stack.Screen name="ExamSetup" getComponent={() => ExamSetupScreen} />
+        <Stack.Screen name="ExamPlay" getComponent={() => ExamPlayScreen} />
+        <Stack.Screen name="Statistics" getComponent={() => StatisticsScreen} />
+        <Stack.Screen name="ConfusionPairs" getComponent={() => ConfusionPairsScreen} />
+        <Stack.Screen name="Compare" getComponent={() => CompareScreen} />
+        <Stack.Screen name="Lists" getComponent={() => ListsScreen} />
+        <Stack.Screen name="ListDetail" getComponent={() => ListDetailScreen} />
+        <Stack.Screen name="ListEdit" getComponent={() => ListEditScreen} />
+        <Stack.Screen name="ListPaste" getComponent={() => ListPasteScreen} />
+        <Stack.Screen name="Settings" getComponent={() => SettingsScreen} />
+        <Stack.Screen name="Unlock" getComponent={() => UnlockScreen} />
+        <Stack.Screen name="Credits" getComponent={() => CreditsScreen} />
+        <Stack.Screen name="Privacy" getComponent={() => PrivacyScreen} />
+        <Stack.Screen name="ErrorLog" getComponent={() => ErrorLogScreen} />
       </Stack.Navigator>
     </NavigationContainer>
   );

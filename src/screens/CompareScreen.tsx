@@ -1,4 +1,3 @@
-import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { resolveBirdIds } from '@/catalog/availability';
 import { findComparisonTip } from '@/catalog/similarBirds';
@@ -13,7 +12,7 @@ import { Screen } from '@/components/Screen';
 import { Section } from '@/components/Section';
 import { Text } from '@/components/Text';
 import { useCatalog } from '@/context/CatalogContext';
-import { useLanguage } from '@/context/LanguageContext';
+import { useLanguage, useTranslation } from '@/context/LanguageContext';
 import { useServices } from '@/context/ServicesContext';
 import { useSelectedRecording } from '@/hooks/useSelectedRecording';
 import type { ScreenProps } from '@/navigation/routes';

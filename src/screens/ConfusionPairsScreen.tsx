@@ -1,4 +1,3 @@
-import { useTranslation } from 'react-i18next';
 import { resolveBirdIds } from '@/catalog/availability';
 import { hyphenateName } from '@/catalog/hyphenateName';
 import { ThumbnailRow } from '@/components/bird/ThumbnailRow';
@@ -8,6 +7,7 @@ import { List } from '@/components/List';
 import { Screen } from '@/components/Screen';
 import { Text } from '@/components/Text';
 import { useCatalog } from '@/context/CatalogContext';
+import { useTranslation } from '@/context/LanguageContext';
 import { useConfusionPairs } from '@/hooks/useConfusionPairs';
 import type { ScreenProps } from '@/navigation/routes';
 

@@ -1,4 +1,3 @@
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { getLicenseUrl } from '@/catalog/licenseUrl';
 import { ChipRow } from '@/components/ChipRow';
@@ -9,6 +8,7 @@ import { Section } from '@/components/Section';
 import { BirdCredits } from '@/components/settings/BirdCredits';
 import { Text } from '@/components/Text';
 import { useCatalog } from '@/context/CatalogContext';
+import { useTranslation } from '@/context/LanguageContext';
 import { spacing } from '@/theme';
 
 const TOPICS = [
@@ -25,6 +25,7 @@ export function CreditsScreen() {
       <List
         variant="cards"
         data={birds}
+        initialNumToRender={2}
         keyExtractor={(bird) => bird.id}
         renderItem={({ item }) => <BirdCredits bird={item} />}
         ListHeaderComponent={

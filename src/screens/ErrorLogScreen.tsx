@@ -1,4 +1,3 @@
-import { useTranslation } from 'react-i18next';
 import { Card } from '@/components/Card';
 import { DeleteButton } from '@/components/DeleteButton';
 import { EmptyState } from '@/components/EmptyState';
@@ -6,7 +5,7 @@ import { List } from '@/components/List';
 import { Notice } from '@/components/Notice';
 import { Screen } from '@/components/Screen';
 import { Text } from '@/components/Text';
-import { useLanguage } from '@/context/LanguageContext';
+import { useLanguage, useTranslation } from '@/context/LanguageContext';
 import { useStorage } from '@/context/StorageContext';
 import { useStore } from '@/hooks/useStore';
 

@@ -1,5 +1,4 @@
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Button } from '@/components/Button';
 import { ButtonRow } from '@/components/ButtonRow';
 import { Columns } from '@/components/Columns';
@@ -7,6 +6,7 @@ import { Notice } from '@/components/Notice';
 import { PlaybackPanel } from '@/components/quiz/PlaybackPanel';
 import { SessionScreen } from '@/components/quiz/SessionScreen';
 import { TextField } from '@/components/TextField';
+import { useTranslation } from '@/context/LanguageContext';
 import { useMixer } from '@/context/MixerContext';
 import { useServices } from '@/context/ServicesContext';
 import { useActiveRound, type ActiveRound } from '@/hooks/useActiveRound';
@@ -34,7 +34,7 @@ function ExamPlay({ session, round, isResumed }: ActiveRound & { isResumed: bool
   const { height } = useLayout();
   const { screenReader } = useServices();
   const mixer = useMixer();
-  const nameIndex = useNameIndex();
+  const getNameIndex = useNameIndex();
   const dispatch = useProgressDispatch();
   const runGuarded = useDoubleTapGuard();
   const [text, setText] = useState('');
@@ -43,22 +43,25 @@ function ExamPlay({ session, round, isResumed }: ActiveRound & { isResumed: bool
   const typedAnswer = text.trim();
 
   function startPlay() {
-    if (remainingPlayCount <= 0) return;
     mixer.playMix();
     dispatch({ type: 'countReplay' });
   }
 
   function submitAnswer(answerText: string) {
     runGuarded(() => {
-      const selectedBirdIds = selectTypedBirdIds(answerText, round, nameIndex);
+      const selectedBirdIds = selectTypedBirdIds(answerText, round, getNameIndex());
       dispatch({ type: 'checkRound', answer: { selectedBirdIds, typedAnswer: answerText } });
       dispatch({ type: 'advanceRound' });
       setText('');
     });
   }
 
-  useRoundAudio({ session, round, isResumed, onAutoplay: startPlay });
-  const togglePlayback = () => (isStopped ? startPlay() : mixer.toggleMix());
+  useRoundAudio({ isLooping: false, isResumed, onAutoplay: startPlay });
+
+  function togglePlayback() {
+    if (!isStopped) mixer.toggleMix();
+    else if (remainingPlayCount > 0) startPlay();
+  }
 
   const footer = (
     <ButtonRow>

@@ -1,5 +1,4 @@
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { HeroCard } from '@/components/Card';
 import { Chip } from '@/components/Chip';
 import { ChipRow } from '@/components/ChipRow';
@@ -12,6 +11,7 @@ import { Notice } from '@/components/Notice';
 import { StartSessionButton } from '@/components/quiz/StartSessionButton';
 import { Screen } from '@/components/Screen';
 import { Section } from '@/components/Section';
+import { useTranslation } from '@/context/LanguageContext';
 import { useBirdList } from '@/hooks/useBirdLists';
 import type { ScreenProps } from '@/navigation/routes';
 import { EXAM_PASS_PERCENTAGE } from '@/quiz/scoring';

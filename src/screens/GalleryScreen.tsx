@@ -1,7 +1,6 @@
 import { useIsFocused } from '@react-navigation/native';
 import { StatusBar } from 'expo-status-bar';
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import type { Bird } from '@/catalog/types';
 import { GalleryControls } from '@/components/gallery/GalleryControls';
@@ -9,6 +8,7 @@ import { GalleryImage } from '@/components/gallery/GalleryImage';
 import { GalleryPager } from '@/components/gallery/GalleryPager';
 import { getMagicTapProps } from '@/components/magicTap';
 import { useCatalog } from '@/context/CatalogContext';
+import { useTranslation } from '@/context/LanguageContext';
 import { useMixer } from '@/context/MixerContext';
 import { useServices } from '@/context/ServicesContext';
 import { ThemeContext } from '@/context/ThemeContext';

@@ -1,10 +1,10 @@
 import { startTransition, useCallback, useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { BirdDetailPane } from '@/components/detail/BirdDetailPane';
 import { HearList } from '@/components/hear/HearList';
 import { Screen } from '@/components/Screen';
 import { useCatalog } from '@/context/CatalogContext';
+import { useTranslation } from '@/context/LanguageContext';
 import { useMixer } from '@/context/MixerContext';
 import { useColors } from '@/context/ThemeContext';
 import { useLayout } from '@/hooks/useLayout';

@@ -1,4 +1,3 @@
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Badge } from '@/components/Badge';
 import { Button } from '@/components/Button';
@@ -12,6 +11,7 @@ import { SeasonBirds } from '@/components/home/SeasonBirds';
 import { Notice } from '@/components/Notice';
 import { Screen } from '@/components/Screen';
 import { Text } from '@/components/Text';
+import { useTranslation } from '@/context/LanguageContext';
 import { useStorage } from '@/context/StorageContext';
 import { useEditionLabel } from '@/hooks/useEditionLabel';
 import { useLayout } from '@/hooks/useLayout';

@@ -1,4 +1,3 @@
-import { useTranslation } from 'react-i18next';
 import { PlayableBirdCard } from '@/components/bird/PlayableBirdCard';
 import { Button } from '@/components/Button';
 import { ButtonRow } from '@/components/ButtonRow';
@@ -12,6 +11,7 @@ import { Screen } from '@/components/Screen';
 import { SwitchRow } from '@/components/SwitchRow';
 import { Text } from '@/components/Text';
 import { useCatalog } from '@/context/CatalogContext';
+import { useTranslation } from '@/context/LanguageContext';
 import { useStorage } from '@/context/StorageContext';
 import { useBirdList } from '@/hooks/useBirdLists';
 import { useSetting } from '@/hooks/useSetting';

@@ -1,7 +1,7 @@
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { BirdPicker } from '@/components/lists/BirdPicker';
 import { ListForm } from '@/components/lists/ListForm';
+import { useTranslation } from '@/context/LanguageContext';
 import { useBirdList } from '@/hooks/useBirdLists';
 import type { ScreenProps } from '@/navigation/routes';
 

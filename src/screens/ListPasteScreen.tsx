@@ -1,5 +1,4 @@
 import { useDeferredValue, useMemo, useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Columns } from '@/components/Columns';
 import { AmbiguousEntries } from '@/components/lists/AmbiguousEntries';
 import { ListForm } from '@/components/lists/ListForm';
@@ -7,6 +6,7 @@ import { NameGroup } from '@/components/lists/NameGroup';
 import { Notice } from '@/components/Notice';
 import { TextField } from '@/components/TextField';
 import { useCatalog } from '@/context/CatalogContext';
+import { useTranslation } from '@/context/LanguageContext';
 import { useNameIndex } from '@/hooks/useNameIndex';
 import { toggleBirdId } from '@/practice/birdLists';
 import { MAX_PASTED_LENGTH, parsePastedList } from '@/practice/pastedList';
@@ -16,13 +16,16 @@ const NO_ENTRIES = { birdIds: [], duplicateCount: 0, ambiguousEntries: [], unkno
 export function ListPasteScreen() {
   const { t } = useTranslation();
   const { birdsById, getBirdName } = useCatalog();
-  const nameIndex = useNameIndex();
+  const getNameIndex = useNameIndex();
   const [text, setText] = useState('');
   const [selectedBirdIds, setSelectedBirdIds] = useState<string[]>([]);
   const deferredText = useDeferredValue(text);
-  const result = useMemo(() => parsePastedList(deferredText, nameIndex), [deferredText, nameIndex]);
+  const result = useMemo(
+    () => (deferredText === '' ? null : parsePastedList(deferredText, getNameIndex())),
+    [deferredText, getNameIndex],
+  );
 
-  const entries = result.status === 'parsed' ? result : NO_ENTRIES;
+  const entries = result?.status === 'parsed' ? result : NO_ENTRIES;
   // A selected candidate counts only while its entry is still in the text.
   const candidateBirdIds = entries.ambiguousEntries.flatMap((entry) => entry.candidateBirdIds);
   const birdIds = [
@@ -37,7 +40,7 @@ export function ListPasteScreen() {
       value={text}
       onChangeText={setText}
       errorMessage={
-        result.status === 'tooLong' ? t('paste.tooLong', { limit: MAX_PASTED_LENGTH }) : undefined
+        result?.status === 'tooLong' ? t('paste.tooLong', { limit: MAX_PASTED_LENGTH }) : undefined
       }
     />
   );

@@ -1,4 +1,3 @@
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { resolveBirdIds } from '@/catalog/availability';
 import { ThumbnailRow } from '@/components/bird/ThumbnailRow';
@@ -11,6 +10,7 @@ import { Screen } from '@/components/Screen';
 import { Section } from '@/components/Section';
 import { Text } from '@/components/Text';
 import { useCatalog } from '@/context/CatalogContext';
+import { useTranslation } from '@/context/LanguageContext';
 import { LIST_GROUPS, useBirdLists } from '@/hooks/useBirdLists';
 import type { ScreenProps } from '@/navigation/routes';
 import { spacing } from '@/theme';

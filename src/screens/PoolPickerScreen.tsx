@@ -1,8 +1,8 @@
-import { useTranslation } from 'react-i18next';
 import { Button } from '@/components/Button';
 import { BirdPicker } from '@/components/lists/BirdPicker';
 import { Screen } from '@/components/Screen';
 import { useCatalog } from '@/context/CatalogContext';
+import { useTranslation } from '@/context/LanguageContext';
 import { useSetting } from '@/hooks/useSetting';
 import type { ScreenProps } from '@/navigation/routes';
 import { selectPoolBirds } from '@/quiz/settings';

@@ -1,4 +1,3 @@
-import { useTranslation } from 'react-i18next';
 import { HeroCard } from '@/components/Card';
 import { ChipRow } from '@/components/ChipRow';
 import { ExternalLink } from '@/components/ExternalLink';
@@ -6,6 +5,7 @@ import { FeatureRow } from '@/components/FeatureRow';
 import { Screen } from '@/components/Screen';
 import { Section } from '@/components/Section';
 import { Text } from '@/components/Text';
+import { useTranslation } from '@/context/LanguageContext';
 
 const TOPICS = [
   { key: 'device', icon: 'mobile-alt' },

@@ -1,11 +1,11 @@
 import { useLayoutEffect, useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { resolveBirdIds } from '@/catalog/availability';
 import { Button } from '@/components/Button';
 import { BirdIntroduction } from '@/components/quiz/BirdIntroduction';
 import { RoundView } from '@/components/quiz/RoundView';
 import { SessionScreen } from '@/components/quiz/SessionScreen';
 import { useCatalog } from '@/context/CatalogContext';
+import { useTranslation } from '@/context/LanguageContext';
 import { useMixer } from '@/context/MixerContext';
 import { useActiveRound, type ActiveRound } from '@/hooks/useActiveRound';
 import { useDoubleTapGuard } from '@/hooks/useDoubleTapGuard';
@@ -29,7 +29,7 @@ function QuizPlay({ session, round, isResumed }: ActiveRound & { isResumed: bool
   const [newBird, ...laterNewBirds] = resolveBirdIds(listPendingIntroductions(session, round), birdsById);
   const [resumedBirdId] = useState(isResumed ? newBird?.id : undefined);
 
-  useRoundAudio({ session, round, isResumed, onAutoplay: () => mixer.playMix() });
+  useRoundAudio({ isLooping: true, isResumed, onAutoplay: () => mixer.playMix() });
   useLayoutEffect(() => mixer.stopSolo(), [mixer, round.index, newBird]);
 
   if (newBird && session.mode === 'practice') {

@@ -1,5 +1,4 @@
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Button } from '@/components/Button';
 import { ButtonRow } from '@/components/ButtonRow';
 import { Columns } from '@/components/Columns';
@@ -10,6 +9,7 @@ import { MissedBirds } from '@/components/result/MissedBirds';
 import { ResultSummary } from '@/components/result/ResultSummary';
 import { Screen } from '@/components/Screen';
 import { useCatalog } from '@/context/CatalogContext';
+import { useTranslation } from '@/context/LanguageContext';
 import { useStorage } from '@/context/StorageContext';
 import type { ScreenProps } from '@/navigation/routes';
 import { createRepeatRequest } from '@/quiz/createSession';

@@ -1,4 +1,3 @@
-import { useTranslation } from 'react-i18next';
 import { Chip } from '@/components/Chip';
 import { ChipRow } from '@/components/ChipRow';
 import { Columns } from '@/components/Columns';
@@ -11,6 +10,7 @@ import { Screen } from '@/components/Screen';
 import { Section } from '@/components/Section';
 import { SwitchRow } from '@/components/SwitchRow';
 import { useCatalog } from '@/context/CatalogContext';
+import { useTranslation } from '@/context/LanguageContext';
 import { useAnnouncement } from '@/hooks/useAnnouncement';
 import { useBirdList } from '@/hooks/useBirdLists';
 import { useSetting } from '@/hooks/useSetting';

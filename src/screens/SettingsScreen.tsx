@@ -1,5 +1,4 @@
 import Constants from 'expo-constants';
-import { useTranslation } from 'react-i18next';
 import { Chip } from '@/components/Chip';
 import { ChipRow } from '@/components/ChipRow';
 import { Columns } from '@/components/Columns';
@@ -11,6 +10,7 @@ import { EditionCard } from '@/components/settings/EditionCard';
 import { VolumeControl } from '@/components/settings/VolumeControl';
 import { SwitchRow } from '@/components/SwitchRow';
 import { Text } from '@/components/Text';
+import { useTranslation } from '@/context/LanguageContext';
 import { useSetting } from '@/hooks/useSetting';
 import type { ScreenProps } from '@/navigation/routes';
 import { LANGUAGE_SETTINGS } from '@/storage/appSettings';

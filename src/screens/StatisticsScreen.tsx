@@ -1,5 +1,4 @@
 import { useMemo, useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { Chip } from '@/components/Chip';
 import { ChipRow } from '@/components/ChipRow';
@@ -10,6 +9,7 @@ import { Screen } from '@/components/Screen';
 import { StatisticsSummary } from '@/components/statistics/StatisticsSummary';
 import { StatRow } from '@/components/statistics/StatRow';
 import { useCatalog } from '@/context/CatalogContext';
+import { useTranslation } from '@/context/LanguageContext';
 import { useLayout } from '@/hooks/useLayout';
 import { useProgress, useProgressDispatch } from '@/hooks/useProgress';
 import { useToday } from '@/hooks/useToday';
@@ -64,6 +64,7 @@ export function StatisticsScreen({ navigation }: ScreenProps<'Statistics'>) {
         <View style={styles.pane}>
           <List
             data={sortedBirds}
+            initialNumToRender={4}
             keyExtractor={(bird) => bird.id}
             renderItem={({ item }) => <StatRow bird={item} stat={stats[item.id]} today={today} />}
             ListHeaderComponent={

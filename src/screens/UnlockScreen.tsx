@@ -1,4 +1,3 @@
-import { useTranslation } from 'react-i18next';
 import { sortBirdsByName } from '@/catalog/collation';
 import { HABITAT_TAGS } from '@/catalog/types';
 import { Button } from '@/components/Button';
@@ -14,7 +13,7 @@ import { Row, RowContent } from '@/components/Row';
 import { Screen } from '@/components/Screen';
 import { Section } from '@/components/Section';
 import { Text } from '@/components/Text';
-import { useLanguage } from '@/context/LanguageContext';
+import { useLanguage, useTranslation } from '@/context/LanguageContext';
 import { useServices } from '@/context/ServicesContext';
 import { useLayout } from '@/hooks/useLayout';
 import { useUnlock } from '@/hooks/useUnlock';

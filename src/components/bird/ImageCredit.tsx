@@ -1,5 +1,5 @@
-import { useTranslation } from 'react-i18next';
 import type { Bird } from '@/catalog/types';
+import { useTranslation } from '@/context/LanguageContext';
 import { formatImageCredit } from '@/i18n/credits';
 import { Text } from '../Text';
 

@@ -1,7 +1,6 @@
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import type { Bird } from '@/catalog/types';
-import { useLanguage } from '@/context/LanguageContext';
+import { useLanguage, useTranslation } from '@/context/LanguageContext';
 import { useColors } from '@/context/ThemeContext';
 import { spacing } from '@/theme';
 import { Text, type TextVariant } from '../Text';

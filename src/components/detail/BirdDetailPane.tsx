@@ -1,8 +1,8 @@
 import { createBottomTabNavigator, type BottomTabBarProps } from '@react-navigation/bottom-tabs';
 import { memo } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Platform, StyleSheet, View } from 'react-native';
 import type { Bird } from '@/catalog/types';
+import { useTranslation } from '@/context/LanguageContext';
 import { useColors } from '@/context/ThemeContext';
 import { sizes, spacing } from '@/theme';
 import { Icon } from '../Icon';

@@ -1,7 +1,6 @@
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import type { Bird } from '@/catalog/types';
-import { useLanguage } from '@/context/LanguageContext';
+import { useLanguage, useTranslation } from '@/context/LanguageContext';
 import { useLayout } from '@/hooks/useLayout';
 import { spacing } from '@/theme';
 import { Card } from '../Card';

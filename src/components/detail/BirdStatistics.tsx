@@ -1,4 +1,4 @@
-import { useTranslation } from 'react-i18next';
+import { useTranslation } from '@/context/LanguageContext';
 import { useProgress } from '@/hooks/useProgress';
 import { useToday } from '@/hooks/useToday';
 import { getMasteryLevel, MASTERY_DAY_COUNT } from '@/practice/schedule';

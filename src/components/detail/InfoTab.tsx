@@ -2,6 +2,7 @@ import { ScrollView, StyleSheet, View } from 'react-native';
 import type { Bird } from '@/catalog/types';
 import { useSelectedRecording } from '@/hooks/useSelectedRecording';
 import { spacing } from '@/theme';
+import { Deferred } from '../Deferred';
 import { BirdFactsSection } from './BirdFactsSection';
 import { BirdHeader } from './BirdHeader';
 import { BirdStatistics } from './BirdStatistics';
@@ -17,9 +18,11 @@ export function InfoTab({ bird, width }: { bird: Bird; width: number }) {
       <View style={styles.content}>
         <RecordingCard bird={bird} recording={recording} onSelect={playRecording} />
         <SongDescription bird={bird} />
-        <BirdFactsSection bird={bird} />
-        <SimilarBirds bird={bird} />
-        <BirdStatistics birdId={bird.id} />
+        <Deferred>
+          <BirdFactsSection bird={bird} />
+          <SimilarBirds bird={bird} />
+          <BirdStatistics birdId={bird.id} />
+        </Deferred>
       </View>
     </ScrollView>
   );

@@ -1,8 +1,7 @@
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { MONTHS } from '@/catalog/months';
 import type { Bird } from '@/catalog/types';
-import { useLanguage } from '@/context/LanguageContext';
+import { useLanguage, useTranslation } from '@/context/LanguageContext';
 import { useColors } from '@/context/ThemeContext';
 import { useLayout } from '@/hooks/useLayout';
 import { formatMonth, formatMonthRanges } from '@/i18n/format';

@@ -1,7 +1,7 @@
 import { useEffect, useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import type { Bird, Recording } from '@/catalog/types';
+import { useTranslation } from '@/context/LanguageContext';
 import { useMixer } from '@/context/MixerContext';
 import { formatRecordingCredit } from '@/i18n/credits';
 import { spacing } from '@/theme';

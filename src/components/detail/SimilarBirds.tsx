@@ -1,8 +1,8 @@
 import { useNavigation } from '@react-navigation/native';
-import { useTranslation } from 'react-i18next';
 import { areSimilarBirds } from '@/catalog/similarBirds';
 import type { Bird } from '@/catalog/types';
 import { useCatalog } from '@/context/CatalogContext';
+import { useTranslation } from '@/context/LanguageContext';
 import { PlayableBirdCard } from '../bird/PlayableBirdCard';
 import { Section } from '../Section';
 

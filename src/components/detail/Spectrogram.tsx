@@ -1,6 +1,5 @@
 import { Image } from 'expo-image';
 import { useRef } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import Animated, {
   scrollTo,
@@ -10,6 +9,7 @@ import Animated, {
   useSharedValue,
 } from 'react-native-reanimated';
 import type { Recording } from '@/catalog/types';
+import { useTranslation } from '@/context/LanguageContext';
 import { useMixer } from '@/context/MixerContext';
 import { useColors } from '@/context/ThemeContext';
 import { useMediaSource } from '@/hooks/useMediaSource';

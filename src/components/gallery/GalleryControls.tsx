@@ -1,9 +1,8 @@
 import { useNavigation } from '@react-navigation/native';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import type { Bird } from '@/catalog/types';
-import { useLanguage } from '@/context/LanguageContext';
+import { useLanguage, useTranslation } from '@/context/LanguageContext';
 import { useColors } from '@/context/ThemeContext';
 import { useLayout } from '@/hooks/useLayout';
 import { formatImageCredit, formatRecordingCredit } from '@/i18n/credits';

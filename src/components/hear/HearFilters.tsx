@@ -1,11 +1,10 @@
 import { memo } from 'react';
-import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet } from 'react-native';
 import { NO_FILTER, type BirdFilter } from '@/catalog/birdFilter';
 import { getMonth } from '@/catalog/months';
 import { HABITAT_TAGS } from '@/catalog/types';
 import { useCatalog } from '@/context/CatalogContext';
-import { useLanguage } from '@/context/LanguageContext';
+import { useLanguage, useTranslation } from '@/context/LanguageContext';
 import { useToday } from '@/hooks/useToday';
 import { formatMonth } from '@/i18n/format';
 import { spacing } from '@/theme';

@@ -1,11 +1,11 @@
-import { memo, useEffect, useMemo, useRef, useState } from 'react';
-import { useTranslation } from 'react-i18next';
+import { memo, useMemo, useRef, useState } from 'react';
 import { StyleSheet, View, type FlatList } from 'react-native';
-import { matchesFilter, NO_FILTER } from '@/catalog/birdFilter';
+import { matchesFilter, NO_FILTER, type BirdFilter } from '@/catalog/birdFilter';
 import { getSectionLetter } from '@/catalog/collation';
 import type { Bird, Language } from '@/catalog/types';
 import { useCatalog } from '@/context/CatalogContext';
-import { useLanguage } from '@/context/LanguageContext';
+import { useLanguage, useTranslation } from '@/context/LanguageContext';
+import { useStableCallback } from '@/hooks/useStableCallback';
 import { spacing } from '@/theme';
 import { EmptyState } from '../EmptyState';
 import { List } from '../List';
@@ -13,6 +13,8 @@ import { SearchField } from '../SearchField';
 import { Text } from '../Text';
 import { HearFilters } from './HearFilters';
 import { HearRow } from './HearRow';
+
+const NO_CRITERIA = { query: '', filter: NO_FILTER };
 
 type Props = {
   selectedBirdId: string | undefined;
@@ -24,8 +26,7 @@ export const HearList = memo(function HearList({ selectedBirdId, onSelect, onOpe
   const { t } = useTranslation();
   const language = useLanguage();
   const { searchBirds } = useCatalog();
-  const [query, setQuery] = useState('');
-  const [filter, setFilter] = useState(NO_FILTER);
+  const [{ query, filter }, setCriteria] = useState(NO_CRITERIA);
 
   const birds = useMemo(
     () => searchBirds(query).filter((bird) => matchesFilter(bird, filter)),
@@ -38,21 +39,22 @@ export const HearList = memo(function HearList({ selectedBirdId, onSelect, onOpe
   );
 
   const listRef = useRef<FlatList<Bird | string>>(null);
-  useEffect(() => {
+  const changeCriteria = useStableCallback((changes: Partial<typeof NO_CRITERIA>) => {
     listRef.current?.scrollToOffset({ offset: 0, animated: false });
-  }, [query, filter]);
-
-  function showAllBirds() {
-    setQuery('');
-    setFilter(NO_FILTER);
-  }
+    setCriteria({ query, filter, ...changes });
+  });
+  const changeFilter = useStableCallback((nextFilter: BirdFilter) => changeCriteria({ filter: nextFilter }));
 
   return (
     <>
       <View style={styles.search}>
-        <SearchField query={query} resultCount={birds.length} onChange={setQuery} />
+        <SearchField
+          query={query}
+          resultCount={birds.length}
+          onChange={(text) => changeCriteria({ query: text })}
+        />
       </View>
-      <HearFilters filter={filter} onChange={setFilter} />
+      <HearFilters filter={filter} onChange={changeFilter} />
       <List<Bird | string>
         ref={listRef}
         data={items}
@@ -75,7 +77,7 @@ export const HearList = memo(function HearList({ selectedBirdId, onSelect, onOpe
           <EmptyState
             isCompact
             message={t('search.noResults')}
-            action={{ label: t('search.showAll'), onPress: showAllBirds }}
+            action={{ label: t('search.showAll'), onPress: () => changeCriteria(NO_CRITERIA) }}
           />
         }
       />

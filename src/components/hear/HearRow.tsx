@@ -1,8 +1,7 @@
 import { memo } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import type { Bird } from '@/catalog/types';
-import { useLanguage } from '@/context/LanguageContext';
+import { useLanguage, useTranslation } from '@/context/LanguageContext';
 import { useColors } from '@/context/ThemeContext';
 import { useBirdPlayback } from '@/hooks/useBirdPlayback';
 import { spacing } from '@/theme';

@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
+import { useTranslation } from '@/context/LanguageContext';
 import { useProgress } from '@/hooks/useProgress';
 import { useToday } from '@/hooks/useToday';
 import { calculateWeekAccuracy } from '@/quiz/history';

@@ -1,9 +1,9 @@
 import type { TFunction } from 'i18next';
 import { useMemo } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { resolveBirdIds } from '@/catalog/availability';
 import { useCatalog } from '@/context/CatalogContext';
+import { useTranslation } from '@/context/LanguageContext';
 import { useBirdList } from '@/hooks/useBirdLists';
 import { useLayout } from '@/hooks/useLayout';
 import { useProgress } from '@/hooks/useProgress';

@@ -1,5 +1,5 @@
 import { useIsFocused, useNavigation } from '@react-navigation/native';
-import { useTranslation } from 'react-i18next';
+import { useTranslation } from '@/context/LanguageContext';
 import { useProgress, useProgressDispatch } from '@/hooks/useProgress';
 import { getPlayRouteName } from '@/navigation/routes';
 import { getRoundPosition } from '@/quiz/session';

@@ -1,8 +1,7 @@
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { getMonth } from '@/catalog/months';
 import { useCatalog } from '@/context/CatalogContext';
-import { useLanguage } from '@/context/LanguageContext';
+import { useLanguage, useTranslation } from '@/context/LanguageContext';
 import { useToday } from '@/hooks/useToday';
 import { formatMonth } from '@/i18n/format';
 import { spacing } from '@/theme';

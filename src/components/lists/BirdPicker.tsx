@@ -1,9 +1,8 @@
 import { memo, useMemo, useState, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import type { Bird } from '@/catalog/types';
 import { useCatalog } from '@/context/CatalogContext';
-import { useLanguage } from '@/context/LanguageContext';
+import { useLanguage, useTranslation } from '@/context/LanguageContext';
 import { useColors } from '@/context/ThemeContext';
 import { useStableCallback } from '@/hooks/useStableCallback';
 import { toggleBirdId } from '@/practice/birdLists';

@@ -1,6 +1,6 @@
 import { StackActions, useNavigation } from '@react-navigation/native';
 import { useState, type ComponentProps, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
+import { useTranslation } from '@/context/LanguageContext';
 import { useServices } from '@/context/ServicesContext';
 import { useStorage } from '@/context/StorageContext';
 import { MAX_LIST_NAME_LENGTH, upsertBirdList, type BirdList } from '@/practice/birdLists';

@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { useState, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
+import { useTranslation } from '@/context/LanguageContext';
 import { useBirdLists, LIST_GROUPS } from '@/hooks/useBirdLists';
 import { Button } from '../Button';
 import { ButtonRow } from '../ButtonRow';

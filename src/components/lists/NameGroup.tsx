@@ -1,6 +1,6 @@
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
+import { useTranslation } from '@/context/LanguageContext';
 import { spacing, type ColorName } from '@/theme';
 import { Card } from '../Card';
 import { Chip } from '../Chip';

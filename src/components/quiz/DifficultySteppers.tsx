@@ -1,5 +1,5 @@
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+import { useTranslation } from '@/context/LanguageContext';
 import { useServices } from '@/context/ServicesContext';
 import { CHOICES_RANGE, ROUNDS_RANGE, SIMULTANEOUS_RANGE, type QuizSettings } from '@/quiz/settings';
 import { Notice } from '../Notice';

@@ -1,8 +1,8 @@
 import type { TFunction } from 'i18next';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 import { resolveBirdIds } from '@/catalog/availability';
 import { useCatalog } from '@/context/CatalogContext';
+import { useTranslation } from '@/context/LanguageContext';
 import { formatRoundFeedback } from '@/i18n/feedback';
 import { calculateRoundScore, listBirdIdsByOutcome } from '@/quiz/scoring';
 import type { QuizRound } from '@/quiz/session';

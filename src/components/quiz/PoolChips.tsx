@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
-import { useTranslation } from 'react-i18next';
 import { useCatalog } from '@/context/CatalogContext';
+import { useTranslation } from '@/context/LanguageContext';
 import type { BirdList } from '@/practice/birdLists';
 import type { QuizSettings } from '@/quiz/settings';
 import { Chip } from '../Chip';

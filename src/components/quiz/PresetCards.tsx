@@ -1,5 +1,5 @@
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import { useTranslation } from '@/context/LanguageContext';
 import { useColors } from '@/context/ThemeContext';
 import { useLayout } from '@/hooks/useLayout';
 import { QUIZ_PRESETS, type QuizSettings } from '@/quiz/settings';

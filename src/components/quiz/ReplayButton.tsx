@@ -1,5 +1,6 @@
-import { useTranslation } from 'react-i18next';
+import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { useTranslation } from '@/context/LanguageContext';
 import { useMixer } from '@/context/MixerContext';
 import { useProgressDispatch } from '@/hooks/useProgress';
 import { spacing } from '@/theme';
@@ -7,7 +8,7 @@ import { IconButton } from '../IconButton';
 import { Text } from '../Text';
 
 /** `remainingCount` is `Infinity` for unlimited replays. */
-export function ReplayButton({ remainingCount }: { remainingCount: number }) {
+export const ReplayButton = memo(function ReplayButton({ remainingCount }: { remainingCount: number }) {
   const { t } = useTranslation();
   const mixer = useMixer();
   const dispatch = useProgressDispatch();
@@ -33,6 +34,6 @@ export function ReplayButton({ remainingCount }: { remainingCount: number }) {
       )}
     </View>
   );
-}
+});
 
 const styles = StyleSheet.create({ count: { marginTop: -spacing.md, pointerEvents: 'none' } });

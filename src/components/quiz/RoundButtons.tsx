@@ -1,4 +1,4 @@
-import { useTranslation } from 'react-i18next';
+import { useTranslation } from '@/context/LanguageContext';
 import type { useRoundActions } from '@/hooks/useRoundActions';
 import type { QuizRound } from '@/quiz/session';
 import { Button } from '../Button';

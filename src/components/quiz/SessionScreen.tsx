@@ -1,6 +1,6 @@
 import { useEffect, useRef, type ComponentProps } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, type View } from 'react-native';
+import { useTranslation } from '@/context/LanguageContext';
 import { useServices } from '@/context/ServicesContext';
 import { useProgressDispatch } from '@/hooks/useProgress';
 import { getRoundPosition, type QuizSession } from '@/quiz/session';

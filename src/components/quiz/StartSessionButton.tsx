@@ -1,6 +1,6 @@
 import { StackActions, useNavigation } from '@react-navigation/native';
 import { useState, type ComponentProps } from 'react';
-import { useTranslation } from 'react-i18next';
+import { useTranslation } from '@/context/LanguageContext';
 import { useStorage } from '@/context/StorageContext';
 import { useDoubleTapGuard } from '@/hooks/useDoubleTapGuard';
 import { useProgressDispatch } from '@/hooks/useProgress';

@@ -1,15 +1,18 @@
 import { useNavigation } from '@react-navigation/native';
-import { useTranslation } from 'react-i18next';
 import type { Bird } from '@/catalog/types';
 import { useCatalog } from '@/context/CatalogContext';
+import { useTranslation } from '@/context/LanguageContext';
 import { findRoundConfusion } from '@/practice/confusionPairs';
 import { collectMissedBirds } from '@/quiz/scoring';
 import { findRoundRecording, type QuizRound, type QuizSession } from '@/quiz/session';
 import { PlayableBirdCard } from '../bird/PlayableBirdCard';
 import { Card } from '../Card';
+import { Deferred } from '../Deferred';
 import { FeatureRow } from '../FeatureRow';
 import { StartSessionButton } from '../quiz/StartSessionButton';
 import { Section } from '../Section';
+
+const FIRST_FRAME_CARD_COUNT = 5;
 
 export function MissedBirds({ session }: { session: QuizSession }) {
   const { t } = useTranslation();
@@ -23,12 +26,14 @@ export function MissedBirds({ session }: { session: QuizSession }) {
       </Card>
     );
   }
+  const cards = [...roundsByBirdId].map(([birdId, round]) => {
+    const bird = birdsById.get(birdId);
+    return bird && <MissedBirdCard key={birdId} bird={bird} round={round} />;
+  });
   return (
     <Section title={t('result.missed')}>
-      {[...roundsByBirdId].map(([birdId, round]) => {
-        const bird = birdsById.get(birdId);
-        return bird && <MissedBirdCard key={birdId} bird={bird} round={round} />;
-      })}
+      {cards.slice(0, FIRST_FRAME_CARD_COUNT)}
+      <Deferred>{cards.slice(FIRST_FRAME_CARD_COUNT)}</Deferred>
       <StartSessionButton
         variant="secondary"
         icon="headphones"

@@ -1,8 +1,8 @@
 import { memo } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { getLicenseUrl } from '@/catalog/licenseUrl';
 import type { Bird } from '@/catalog/types';
+import { useTranslation } from '@/context/LanguageContext';
 import { formatImageCredit, formatRecordingCredit } from '@/i18n/credits';
 import { BirdName } from '../bird/BirdName';
 import { BirdThumbnail } from '../bird/BirdThumbnail';

@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import { useTranslation } from 'react-i18next';
+import { useTranslation } from '@/context/LanguageContext';
 import { useServices } from '@/context/ServicesContext';
 import { useEditionLabel } from '@/hooks/useEditionLabel';
 import { useLayout } from '@/hooks/useLayout';

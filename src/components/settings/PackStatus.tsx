@@ -1,5 +1,4 @@
-import { useTranslation } from 'react-i18next';
-import { useLanguage } from '@/context/LanguageContext';
+import { useLanguage, useTranslation } from '@/context/LanguageContext';
 import { usePackManager } from '@/context/PackContext';
 import { useDoubleTapGuard } from '@/hooks/useDoubleTapGuard';
 import { usePackUpdate } from '@/hooks/usePackUpdate';

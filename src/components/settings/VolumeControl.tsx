@@ -1,6 +1,6 @@
 import Slider from '@react-native-community/slider';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import { useTranslation } from '@/context/LanguageContext';
 import { useColors } from '@/context/ThemeContext';
 import { useSetting } from '@/hooks/useSetting';
 import { formatPercentage } from '@/i18n/format';

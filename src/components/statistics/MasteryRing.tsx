@@ -1,4 +1,4 @@
-import { useTranslation } from 'react-i18next';
+import { useTranslation } from '@/context/LanguageContext';
 import { useLayout } from '@/hooks/useLayout';
 import { ProgressRing } from '../ProgressRing';
 import { Text } from '../Text';

@@ -1,8 +1,8 @@
 import { useNavigation } from '@react-navigation/native';
 import { memo } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useCatalog } from '@/context/CatalogContext';
+import { useTranslation } from '@/context/LanguageContext';
 import { useConfusionPairs } from '@/hooks/useConfusionPairs';
 import { useProgress } from '@/hooks/useProgress';
 import { countMasteryLevels } from '@/practice/schedule';

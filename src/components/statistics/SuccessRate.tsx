@@ -1,7 +1,6 @@
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { useLanguage } from '@/context/LanguageContext';
+import { useLanguage, useTranslation } from '@/context/LanguageContext';
 import { formatBirdStat, formatPercentage } from '@/i18n/format';
 import { calculateSuccessRate, type BirdStat } from '@/quiz/statistics';
 import { spacing, type ColorName } from '@/theme';
