@@ -67,12 +67,22 @@ export const typography = {
   display: { fontFamily: fonts.title, fontSize: 26, lineHeight: 32 },
   title: { fontFamily: fonts.title, fontSize: 21, lineHeight: 26 },
   heading: { fontFamily: fonts.title, fontSize: 18, lineHeight: 24 },
+  screenTitle: { fontFamily: fonts.title, fontSize: 18, lineHeight: 24 },
   label: { fontFamily: fonts.semiBold, fontSize: 17, lineHeight: 22 },
   body: { fontFamily: fonts.regular, fontSize: 16, lineHeight: 22 },
   bodyStrong: { fontFamily: fonts.semiBold, fontSize: 16, lineHeight: 20 },
   caption: { fontFamily: fonts.regular, fontSize: 14, lineHeight: 19 },
   captionStrong: { fontFamily: fonts.semiBold, fontSize: 14, lineHeight: 18 },
   scientific: { fontFamily: fonts.italic, fontSize: 14, lineHeight: 19 },
+};
+
+/** Titles are large already, so they follow the system font size only this far. Other text has no limit. */
+export const maxFontScales: Partial<Record<string, number>> = {
+  figure: 1.3,
+  display: 1.4,
+  title: 1.6,
+  heading: 1.8,
+  screenTitle: 1.25,
 };
 
 export const spacing = { xs: 4, sm: 8, md: 12, lg: 16, screen: 20, xl: 24, xxl: 32 };

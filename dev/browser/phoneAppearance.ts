@@ -1,5 +1,5 @@
 import { Dimensions } from 'react-native';
-import { lightColors, typography } from '@/theme';
+import { lightColors, maxFontScales, typography } from '@/theme';
 
 /** Imitates the system font size, which react-native-web fixes at 1. Call it before the app is first rendered. */
 export function applyFontScale(fontScale: number): void {
@@ -9,9 +9,10 @@ export function applyFontScale(fontScale: number): void {
   Dimensions.addEventListener = (type, listener) =>
     addListener(type, ({ window, screen }) => listener({ window: { ...window, fontScale }, screen }));
 
-  for (const style of Object.values(typography)) {
-    style.fontSize *= fontScale;
-    style.lineHeight *= fontScale;
+  for (const [variant, style] of Object.entries(typography)) {
+    const variantScale = Math.min(fontScale, maxFontScales[variant] ?? Infinity);
+    style.fontSize *= variantScale;
+    style.lineHeight *= variantScale;
   }
 }
 

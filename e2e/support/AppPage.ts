@@ -43,6 +43,7 @@ export class AppPage {
       settings: { language: this.language, ...state.settings },
     });
     await this.page.addInitScript((entries) => {
+      if (window !== window.top) return;
       // A reload keeps what the app has stored since.
       if (localStorage.length === 0) for (const [key, value] of entries) localStorage.setItem(key, value);
     }, documents);

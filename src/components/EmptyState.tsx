@@ -5,6 +5,8 @@ import { Button } from './Button';
 import { Mascot } from './Mascot';
 import { Text } from './Text';
 
+const MAX_WIDTH = 460;
+
 type Props = {
   title?: string;
   message: string;
@@ -14,21 +16,24 @@ type Props = {
 };
 
 export function EmptyState({ title, message, action, isCompact = false }: Props) {
-  const { isShort } = useLayout();
+  const { isShort, isLandscape, isLargeText, fontScale } = useLayout();
+  const isRow = isShort && isLandscape;
   return (
-    <View style={styles.container}>
-      <Mascot size={isShort || isCompact ? 104 : 200} />
-      {title && (
-        <Text role="heading" variant="title" isCentered>
-          {title}
-        </Text>
-      )}
-      <Text isCentered>{message}</Text>
-      {action && (
-        <View style={styles.action}>
-          <Button {...action} />
-        </View>
-      )}
+    <View style={[styles.container, isRow && styles.row, { maxWidth: MAX_WIDTH * fontScale }]}>
+      {!(isShort && isLargeText) && <Mascot size={isShort || isCompact ? 104 : 200} />}
+      <View style={[styles.content, isRow ? styles.rowContent : styles.columnContent]}>
+        {title && (
+          <Text role="heading" variant="title" isCentered>
+            {title}
+          </Text>
+        )}
+        <Text isCentered>{message}</Text>
+        {action && (
+          <View style={styles.action}>
+            <Button {...action} />
+          </View>
+        )}
+      </View>
     </View>
   );
 }
@@ -37,12 +42,15 @@ const styles = StyleSheet.create({
   container: {
     flexGrow: 1,
     width: '100%',
-    maxWidth: 420,
     alignSelf: 'center',
     alignItems: 'center',
     justifyContent: 'center',
     gap: spacing.lg,
     padding: spacing.md,
   },
-  action: { minWidth: 170, maxWidth: '100%' },
+  row: { flexDirection: 'row' },
+  content: { gap: spacing.lg },
+  rowContent: { flex: 1 },
+  columnContent: { alignSelf: 'stretch' },
+  action: { minWidth: 170, maxWidth: '100%', alignSelf: 'center' },
 });

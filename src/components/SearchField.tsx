@@ -1,6 +1,7 @@
 import { useCatalog } from '@/context/CatalogContext';
 import { useTranslation } from '@/context/LanguageContext';
 import { useServices } from '@/context/ServicesContext';
+import { useLayout } from '@/hooks/useLayout';
 import { IconButton } from './IconButton';
 import { TextField } from './TextField';
 
@@ -12,13 +13,14 @@ export function SearchField({ query, resultCount, onChange }: Props) {
   const { t } = useTranslation();
   const { birds } = useCatalog();
   const { screenReader } = useServices();
+  const { isLargeText } = useLayout();
   const label = t('search.label', { count: birds.length });
   return (
     <TextField
       role="searchbox"
       icon="search"
       label={label}
-      placeholder={label}
+      placeholder={isLargeText ? t('search.shortLabel') : label}
       value={query}
       maxLength={MAX_QUERY_LENGTH}
       onChangeText={onChange}

@@ -1,7 +1,7 @@
 import { memo } from 'react';
 import { Text as NativeText, StyleSheet, type TextProps } from 'react-native';
 import { useColors } from '@/context/ThemeContext';
-import { typography, type ColorName } from '@/theme';
+import { maxFontScales, typography, type ColorName } from '@/theme';
 
 export type TextVariant = keyof typeof typography;
 
@@ -19,6 +19,7 @@ export const Text = memo(function Text({
     <NativeText
       // Android ignores soft hyphens without it.
       android_hyphenationFrequency="normal"
+      maxFontSizeMultiplier={maxFontScales[variant]}
       style={[styles[variant], isCentered && styles.centered, { color: colors[color] }, style]}
       {...textProps}
     />

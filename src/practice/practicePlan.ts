@@ -15,7 +15,7 @@ const SHORT_PLAN_REVIEW_COUNT = 6;
 const MAX_ROUNDS_PER_BIRD = 4;
 /** Rounds between a miss and that bird's return. */
 const REQUEUE_GAP = 2;
-const SECONDS_PER_ROUND = 10;
+const SECONDS_PER_ROUND = 12;
 const SECONDS_PER_INTRODUCTION = 15;
 
 export type PracticePlan = { reviewBirdIds: string[]; newBirdIds: string[] };

@@ -2,6 +2,7 @@ import { StyleSheet } from 'react-native';
 import { resolveBirdIds } from '@/catalog/availability';
 import { findComparisonTip } from '@/catalog/similarBirds';
 import type { Bird } from '@/catalog/types';
+import { BirdImageCard } from '@/components/bird/BirdImageCard';
 import { PlayableBirdCard } from '@/components/bird/PlayableBirdCard';
 import { Card, HeroCard } from '@/components/Card';
 import { Columns } from '@/components/Columns';
@@ -14,6 +15,7 @@ import { Text } from '@/components/Text';
 import { useCatalog } from '@/context/CatalogContext';
 import { useLanguage, useTranslation } from '@/context/LanguageContext';
 import { useServices } from '@/context/ServicesContext';
+import { useLayout } from '@/hooks/useLayout';
 import { useSelectedRecording } from '@/hooks/useSelectedRecording';
 import type { ScreenProps } from '@/navigation/routes';
 
@@ -44,20 +46,25 @@ export function CompareScreen({ route }: ScreenProps<'Compare'>) {
           <Text>{comparison?.tip[language] ?? t('compare.generalTip')}</Text>
         </Section>
       </HeroCard>
-      <Columns first={first} second={second} />
+      <Columns isSplitInPortrait first={first} second={second} />
     </Screen>
   );
 }
 
 function ComparedBird({ bird, hasDescription }: { bird: Bird; hasDescription: boolean }) {
+  const { isTablet } = useLayout();
   const { recording, playRecording } = useSelectedRecording(bird);
   return (
     <>
       <Card style={styles.card}>
-        <PlayableBirdCard bird={bird} recording={recording} />
+        {isTablet ? (
+          <BirdImageCard bird={bird} recording={recording} />
+        ) : (
+          <PlayableBirdCard bird={bird} recording={recording} />
+        )}
         <RecordingCard bird={bird} recording={recording} onSelect={playRecording} />
       </Card>
-      {hasDescription && <SongDescription bird={bird} />}
+      {(hasDescription || isTablet) && <SongDescription bird={bird} />}
     </>
   );
 }

@@ -22,7 +22,7 @@ import { countRemainingReplays } from '@/quiz/session';
 
 const MAX_ANSWER_LENGTH = 80;
 /** In a lower window, a taller panel would push the field behind the keyboard. */
-const MEDIUM_PANEL_MIN_WINDOW_HEIGHT = 840;
+const MEDIUM_PANEL_MIN_WINDOW_HEIGHT = 800;
 
 export function ExamPlayScreen({ route }: ScreenProps<'ExamPlay'>) {
   const activeRound = useActiveRound();

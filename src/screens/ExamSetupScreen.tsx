@@ -44,6 +44,7 @@ export function ExamSetupScreen({ route }: ScreenProps<'ExamSetup'>) {
       }
     >
       <Columns
+        isCentered
         first={
           <HeroCard>
             <FeatureRow icon="headphones" title={t('exam.listenTitle')} text={t('exam.listenText')} />

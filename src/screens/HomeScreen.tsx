@@ -20,7 +20,7 @@ import { spacing } from '@/theme';
 
 export function HomeScreen({ navigation }: ScreenProps<'Home'>) {
   const { t } = useTranslation();
-  const { isWide, isShort, isLandscape, isLargeText } = useLayout();
+  const { isTablet, isLandscape, isLargeText } = useLayout();
   const { hadCorruptData } = useStorage();
   const editionLabel = useEditionLabel();
 
@@ -35,6 +35,7 @@ export function HomeScreen({ navigation }: ScreenProps<'Home'>) {
       {hadCorruptData && <Notice isError message={t('storage.corrupt')} />}
       <ResumeCard />
       <Columns
+        isSplitInPortrait
         gap={spacing.md}
         first={
           <>
@@ -80,7 +81,7 @@ export function HomeScreen({ navigation }: ScreenProps<'Home'>) {
           </View>
         }
       />
-      {isWide && !isShort && !isLargeText && <SeasonBirds rowCount={isLandscape ? 1 : 2} />}
+      {isTablet && !isLargeText && <SeasonBirds rowCount={isLandscape ? 1 : 2} />}
     </Screen>
   );
 }

@@ -55,6 +55,7 @@ export function QuizResultScreen({ navigation }: ScreenProps<'QuizResult'>) {
   return (
     <Screen title={t('result.title')} backButton="close" layout="wide" footer={footer}>
       <Columns
+        isCentered
         first={<ResultSummary session={session} />}
         second={
           <>

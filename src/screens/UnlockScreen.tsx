@@ -78,6 +78,7 @@ export function UnlockScreen({ navigation }: ScreenProps<'Unlock'>) {
             {HABITAT_TAGS.map((tag) => (
               <NameGroup
                 key={tag}
+                initialCount={12}
                 icon={HABITAT_ICONS[tag]}
                 title={t(`habitat.${tag}`)}
                 names={proBirds

@@ -1,5 +1,6 @@
 import { StyleSheet, View } from 'react-native';
 import type { Bird, Recording } from '@/catalog/types';
+import { useLayout } from '@/hooks/useLayout';
 import { sizes, spacing } from '@/theme';
 import { Card } from '../Card';
 import { Row, RowContent } from '../Row';
@@ -9,15 +10,16 @@ import { BirdNames } from './BirdName';
 import { BirdPlayButton } from './BirdPlayButton';
 import { ImageCredit } from './ImageCredit';
 
-const IMAGE_ASPECT_RATIO = 1.5;
-
 type Props = { bird: Bird; recording?: Recording; nameVariant?: TextVariant };
 
 export function BirdImageCard({ bird, recording = bird.recordings[0], nameVariant }: Props) {
+  const { isLandscape, isShort } = useLayout();
+  // Flatter on a phone in landscape, where the name must stay in view.
+  const aspectRatio = isLandscape && isShort ? 2.8 : 1.5;
   return (
     <Card style={styles.card}>
-      <View style={styles.image}>
-        <BirdImage bird={bird} frameAspectRatio={IMAGE_ASPECT_RATIO} />
+      <View style={{ aspectRatio }}>
+        <BirdImage bird={bird} frameAspectRatio={aspectRatio} />
       </View>
       <Row style={styles.caption}>
         <RowContent accessible>
@@ -32,6 +34,5 @@ export function BirdImageCard({ bird, recording = bird.recordings[0], nameVarian
 
 const styles = StyleSheet.create({
   card: { gap: 0, padding: 0, overflow: 'hidden' },
-  image: { aspectRatio: IMAGE_ASPECT_RATIO },
   caption: { padding: spacing.md },
 });

@@ -14,11 +14,10 @@ const SIDE_IMAGE_MIN_PANE_WIDTH = 600;
 type Props = { bird: Bird; recording: Recording; width: number };
 
 export function BirdHeader({ bird, recording, width }: Props) {
-  const { isLandscape, isLargeText } = useLayout();
-  const isWidePane = width >= SIDE_IMAGE_MIN_PANE_WIDTH;
+  const { isLandscape, isShort, isLargeText } = useLayout();
   // A full-width image would push the player out of view.
-  const hasSideImage = isLandscape || isWidePane;
-  const aspectRatio = hasSideImage && !isWidePane ? 1 : IMAGE_ASPECT_RATIO;
+  const hasSideImage = isLandscape || width >= SIDE_IMAGE_MIN_PANE_WIDTH;
+  const aspectRatio = hasSideImage && isShort ? 1 : IMAGE_ASPECT_RATIO;
   const image = <BirdImage bird={bird} frameAspectRatio={aspectRatio} />;
 
   return (
@@ -26,7 +25,7 @@ export function BirdHeader({ bird, recording, width }: Props) {
       {!hasSideImage && <View style={{ aspectRatio }}>{image}</View>}
       <Row style={styles.row}>
         {hasSideImage && (
-          <View style={[styles.sideImage, { aspectRatio, width: isWidePane ? '44%' : '26%' }]}>{image}</View>
+          <View style={[styles.sideImage, { aspectRatio, width: isShort ? 96 : '44%' }]}>{image}</View>
         )}
         <RowContent accessible>
           <BirdNames bird={bird} variant={isLargeText ? 'heading' : 'display'} />

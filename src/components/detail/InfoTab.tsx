@@ -13,7 +13,7 @@ import { SongDescription } from './SongDescription';
 export function InfoTab({ bird, width }: { bird: Bird; width: number }) {
   const { recording, playRecording } = useSelectedRecording(bird);
   return (
-    <ScrollView>
+    <ScrollView contentContainerStyle={styles.page}>
       <BirdHeader bird={bird} recording={recording} width={width} />
       <View style={styles.content}>
         <RecordingCard bird={bird} recording={recording} onSelect={playRecording} />
@@ -29,5 +29,6 @@ export function InfoTab({ bird, width }: { bird: Bird; width: number }) {
 }
 
 const styles = StyleSheet.create({
+  page: { width: '100%', maxWidth: 840, alignSelf: 'center' },
   content: { gap: spacing.screen, padding: spacing.screen, paddingTop: 0 },
 });

@@ -58,6 +58,7 @@ export const HearList = memo(function HearList({ selectedBirdId, onSelect, onOpe
       <List<Bird | string>
         ref={listRef}
         data={items}
+        initialNumToRender={12}
         keyExtractor={(item) => (typeof item === 'string' ? item : item.id)}
         renderItem={({ item }) =>
           typeof item === 'string' ? (

@@ -24,7 +24,7 @@ import { Text } from '../Text';
 export function PracticeCard() {
   const { t } = useTranslation();
   const { birdsById } = useCatalog();
-  const { isLargeText } = useLayout();
+  const { isLargeText, isNarrow } = useLayout();
   const { todayStart } = useToday();
   const [listId, setListId] = useSetting('practiceListId');
   const { list, birds } = useBirdList(listId);
@@ -68,7 +68,7 @@ export function PracticeCard() {
       </Row>
       {plannedBirds.length > 0 && (
         <Row>
-          {!isLargeText && <ThumbnailRow birds={plannedBirds} />}
+          {!isLargeText && <ThumbnailRow birds={plannedBirds} size={isNarrow ? 32 : 44} />}
           <RowContent>
             <StartSessionButton
               label={

@@ -12,12 +12,19 @@ import { Text } from '../Text';
 
 const PAGE_SIZE = 100;
 
-type Props = { icon: IconName; color?: ColorName; title: string; hint?: string; names: string[] };
+type Props = {
+  icon: IconName;
+  color?: ColorName;
+  title: string;
+  hint?: string;
+  names: string[];
+  initialCount?: number;
+};
 
 /** A counted group of names; nothing when it is empty. */
-export function NameGroup({ icon, color = 'primary', title, hint, names }: Props) {
+export function NameGroup({ icon, color = 'primary', title, hint, names, initialCount = PAGE_SIZE }: Props) {
   const { t } = useTranslation();
-  const [visibleCount, setVisibleCount] = useState(PAGE_SIZE);
+  const [visibleCount, setVisibleCount] = useState(initialCount);
   if (names.length === 0) return null;
   return (
     <Card style={styles.card}>

@@ -43,7 +43,7 @@ export const AnswerCard = memo(function AnswerCard({
   bird,
   recording,
   state,
-  layout: { width, height, imageAspectRatio, thumbnailSize },
+  layout: { labelWidth, height, imageAspectRatio, thumbnailSize },
   onToggle,
   onCheck,
 }: Props) {
@@ -54,7 +54,7 @@ export const AnswerCard = memo(function AnswerCard({
   const { fill, border, content } = STATE_COLORS[state];
   const isChecked = state !== 'unselected' && state !== 'selected';
   const outcome = isChecked && state !== 'neutral' ? state : null;
-  const hasWideLabel = width - (thumbnailSize ?? 0) >= WIDE_LABEL_MIN_WIDTH;
+  const hasWideLabel = labelWidth >= WIDE_LABEL_MIN_WIDTH;
 
   const interactionProps = isChecked
     ? {

@@ -19,6 +19,7 @@ export function BirdIntroduction({ bird, shouldAutoplay }: { bird: Bird; shouldA
 
   return (
     <Columns
+      isCentered
       first={<BirdImageCard bird={bird} recording={recording} nameVariant="title" />}
       second={
         <>

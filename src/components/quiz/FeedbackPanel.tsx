@@ -1,8 +1,10 @@
 import type { TFunction } from 'i18next';
 import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 import { resolveBirdIds } from '@/catalog/availability';
+import { hyphenateName } from '@/catalog/hyphenateName';
 import { useCatalog } from '@/context/CatalogContext';
 import { useTranslation } from '@/context/LanguageContext';
+import { useLayout } from '@/hooks/useLayout';
 import { formatRoundFeedback } from '@/i18n/feedback';
 import { calculateRoundScore, listBirdIdsByOutcome } from '@/quiz/scoring';
 import type { QuizRound } from '@/quiz/session';
@@ -25,6 +27,8 @@ export function FeedbackPanel({ round, size, style }: Props) {
   const score = calculateRoundScore(round);
   const [firstTarget] = resolveBirdIds(round.targetBirdIds, birdsById);
   const targetCount = round.targetBirdIds.length;
+  const { isLargeText } = useLayout();
+  const feedback = formatRoundFeedback(round, getBirdName, t);
   const isLarge = size === 'large';
 
   return (
@@ -36,7 +40,7 @@ export function FeedbackPanel({ round, size, style }: Props) {
         </Text>
         <Badge label={t('feedback.points', { count: score })} tone={score > 0 ? 'correct' : 'neutral'} />
       </View>
-      <Text isCentered={isLarge}>{formatRoundFeedback(round, getBirdName, t)}</Text>
+      <Text isCentered={isLarge}>{isLargeText ? hyphenateName(feedback) : feedback}</Text>
       {firstTarget && targetCount === 1 && size !== 'small' && (
         <View style={styles.mnemonic}>
           <Mnemonic bird={firstTarget} variant="bodyStrong" />

@@ -89,7 +89,13 @@ function useRoundLayout(targetCount: number, choiceCount: number, showImages: bo
 const styles = StyleSheet.create({
   container: { flex: 1, flexDirection: 'row', gap: spacing.md, paddingHorizontal: spacing.lg },
   fill: { flex: 1 },
-  content: { flexGrow: 1, justifyContent: 'center', gap: spacing.sm, paddingVertical: spacing.md },
+  content: {
+    flexGrow: 1,
+    justifyContent: 'center',
+    gap: spacing.sm,
+    paddingTop: spacing.md,
+    paddingBottom: spacing.sm,
+  },
   panel: { flexGrow: 1 },
-  buttons: { paddingBottom: spacing.md },
+  buttons: { paddingTop: spacing.xs, paddingBottom: spacing.md },
 });

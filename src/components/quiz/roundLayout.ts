@@ -1,3 +1,4 @@
+import { clampValue } from '@/clampValue';
 import { sizes, spacing } from '@/theme';
 
 export const GRID_GAP = spacing.sm;
@@ -16,7 +17,7 @@ const ROW_TEXT_WIDTH = 112;
 const MIN_THUMBNAIL_SIZE = 30;
 const MAX_ROW_HEIGHT = 120;
 /** With a flatter image the bird is smaller than in a row's thumbnail. */
-const MAX_IMAGE_ASPECT_RATIO = 2.1;
+const MAX_IMAGE_ASPECT_RATIO = 2.6;
 
 /** 'narrow' is beside the answers on a phone in landscape. */
 export type PanelSize = 'small' | 'medium' | 'large' | 'narrow';
@@ -33,7 +34,8 @@ type RoundLayoutInput = {
 };
 
 export type CardLayout = {
-  width: number;
+  /** The width left for the name, at the default font size. */
+  labelWidth: number;
   height: number;
   /** Set when the image is above the name. */
   imageAspectRatio?: number;
@@ -44,7 +46,9 @@ export type CardLayout = {
 /** Derived from the window and not measured, so that the first frame is final and Check does not change it. */
 export function calculateRoundLayout(input: RoundLayoutInput) {
   const { width, height, fontScale, targetCount, choiceCount } = input;
-  const sidePanelWidth = width > height ? Math.round(width * 0.34) : null;
+  // A single row of answers leaves a tablet enough height for the panel above it.
+  const hasRoomAbove = choiceCount <= 4 && height >= 2 * LARGE_PANEL_MIN_HEIGHT;
+  const sidePanelWidth = width > height && !hasRoomAbove ? Math.round(width * 0.34) : null;
   const minPanelHeight = (PANEL_HEIGHT + Math.max(0, targetCount - 3) * PANEL_HEIGHT_PER_NAME) * fontScale;
   const heightAboveButtons = height - FRAME_HEIGHT - BUTTONS_HEIGHT;
   const gridWidth = width - 2 * spacing.lg - (sidePanelWidth ? sidePanelWidth + spacing.md : 0);
@@ -76,8 +80,9 @@ function calculateColumnCount(
   { isWide, choiceCount, fontScale }: RoundLayoutInput,
 ): number {
   if (choiceCount === 2) return isWide ? 2 : 1;
+  const isTooNarrowForFour = choiceCount > 8 && gridWidth < 4 * (ROW_TEXT_WIDTH + MIN_THUMBNAIL_SIZE);
   // These counts fill three columns with fewer gaps than four.
-  const wideColumnCount = [5, 6, 9].includes(choiceCount) ? 3 : 4;
+  const wideColumnCount = [5, 6, 9].includes(choiceCount) || isTooNarrowForFour ? 3 : 4;
   const fittingColumnCount = Math.max(1, Math.floor(gridWidth / (MIN_CARD_WIDTH * fontScale)));
   return Math.min(isWide ? wideColumnCount : 2, fittingColumnCount);
 }
@@ -90,12 +95,20 @@ function calculateCardLayout(
   const labelHeight = CARD_LABEL_HEIGHT * fontScale;
   const imageHeight = Math.min(width, maxHeight - labelHeight);
   if (showImages && imageHeight >= width / MAX_IMAGE_ASPECT_RATIO) {
-    return { width, height: imageHeight + labelHeight, imageAspectRatio: width / imageHeight };
+    return {
+      labelWidth: width / fontScale,
+      height: imageHeight + labelHeight,
+      imageAspectRatio: width / imageHeight,
+    };
   }
   const height = Math.max(sizes.touchTarget * fontScale, Math.min(MAX_ROW_HEIGHT, maxHeight));
-  if (!showImages) return { width, height };
-  const thumbnailSize = Math.min(height - spacing.md, width - ROW_TEXT_WIDTH * fontScale);
-  return { width, height, thumbnailSize: Math.max(MIN_THUMBNAIL_SIZE, thumbnailSize) };
+  if (!showImages) return { labelWidth: width / fontScale, height };
+  const thumbnailSize = clampValue(
+    width - ROW_TEXT_WIDTH * fontScale,
+    MIN_THUMBNAIL_SIZE,
+    height - spacing.md,
+  );
+  return { labelWidth: (width - thumbnailSize) / fontScale, height, thumbnailSize };
 }
 
 function selectPanelSize(height: number, isSidePanel: boolean): PanelSize {
