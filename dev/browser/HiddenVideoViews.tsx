@@ -14,6 +14,15 @@ export function createBrowserPlayer(source: MediaSource): VideoPlayer {
   return player;
 }
 
+/** A browser rejects a play() that a pause() overtakes, and expo-video does not handle that promise. */
+export function ignoreInterruptedPlay(): void {
+  window.addEventListener('unhandledrejection', (event) => {
+    const reason: unknown = event.reason;
+    if (reason instanceof DOMException && reason.name === 'AbortError' && reason.message.includes('play()'))
+      event.preventDefault();
+  });
+}
+
 /** In a browser, expo-video plays only through a mounted view. */
 export function HiddenVideoViews() {
   return (

@@ -7,13 +7,14 @@ import { generateCatalog } from '../generateCatalog';
 import { createBrowserPackStore } from './browserPackStore';
 import { createBrowserScreenReader } from './browserScreenReader';
 import { createFailingArticleView } from './FailingArticleView';
-import { createBrowserPlayer, HiddenVideoViews } from './HiddenVideoViews';
+import { createBrowserPlayer, HiddenVideoViews, ignoreInterruptedPlay } from './HiddenVideoViews';
 import { IframeArticleView } from './IframeArticleView';
 import { applyFontScale, applySwitchThumbColor } from './phoneAppearance';
 
 /** Takes the query parameters `billing`, `packPort`, `fontScale`, `screenReader`, `birdCount` and `articleFault`. */
 export function createBrowserApp(bundledCatalog: BundledCatalog) {
   const query: Partial<Record<string, string>> = Object.fromEntries(new URLSearchParams(location.search));
+  ignoreInterruptedPlay();
   applySwitchThumbColor();
   if (query.fontScale) applyFontScale(Number(query.fontScale));
 

@@ -69,5 +69,5 @@ const styles = StyleSheet.create({
     borderRadius: radii.button,
     borderWidth: 2,
   },
-  label: { flexShrink: 1 },
+  label: { flexShrink: 1, minWidth: 0 },
 });

@@ -30,9 +30,7 @@ export function Dialog({ title, children, footer, onClose }: Props) {
           onStartShouldSetResponder={() => true}
           onResponderRelease={onClose}
         />
-        <View
-          style={[styles.dialog, { backgroundColor: colors.background, borderColor: colors.surfaceStrong }]}
-        >
+        <View style={[styles.dialog, { backgroundColor: colors.background, borderColor: colors.border }]}>
           <ThemeContext value={colors}>
             <ScrollView contentContainerStyle={styles.content}>
               <Text role="heading" variant="title">

@@ -23,7 +23,7 @@ export function EmptyState({ title, message, action, isCompact = false }: Props)
       {!(isShort && isLargeText) && <Mascot size={isShort || isCompact ? 104 : 200} />}
       <View style={[styles.content, isRow ? styles.rowContent : styles.columnContent]}>
         {title && (
-          <Text role="heading" variant="title" isCentered>
+          <Text role="heading" aria-level={1} variant="title" isCentered>
             {title}
           </Text>
         )}

@@ -38,8 +38,8 @@ export const Header = memo(function Header({
           />
         )}
       </View>
-      <View ref={titleRef} accessible role="heading" aria-label={title} style={styles.title}>
-        <Text variant="heading" isCentered>
+      <View ref={titleRef} accessible role="heading" aria-level={1} aria-label={title} style={styles.title}>
+        <Text variant="screenTitle" isCentered>
           {title}
         </Text>
       </View>

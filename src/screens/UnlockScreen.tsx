@@ -60,7 +60,7 @@ export function UnlockScreen({ navigation }: ScreenProps<'Unlock'>) {
             <Row>
               {!isLargeText && <Mascot size={84} />}
               <RowContent>
-                <Text role="heading" variant="display">
+                <Text role="heading" variant="title">
                   {t('unlock.headline', { total: birds.length })}
                 </Text>
               </RowContent>

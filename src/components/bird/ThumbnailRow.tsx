@@ -6,11 +6,11 @@ import { BirdThumbnail } from './BirdThumbnail';
 const MAX_THUMBNAIL_COUNT = 3;
 
 /** The first birds of a group side by side. */
-export function ThumbnailRow({ birds, size = 44 }: { birds: readonly Bird[]; size?: number }) {
+export function ThumbnailRow({ birds }: { birds: readonly Bird[] }) {
   return (
     <View style={styles.row}>
       {birds.slice(0, MAX_THUMBNAIL_COUNT).map((bird) => (
-        <BirdThumbnail key={bird.id} bird={bird} size={size} />
+        <BirdThumbnail key={bird.id} bird={bird} size={44} />
       ))}
     </View>
   );

@@ -68,7 +68,7 @@ export function PracticeCard() {
       </Row>
       {plannedBirds.length > 0 && (
         <Row>
-          {!isLargeText && <ThumbnailRow birds={plannedBirds} size={isNarrow ? 32 : 44} />}
+          {!isLargeText && !isNarrow && <ThumbnailRow birds={plannedBirds} />}
           <RowContent>
             <StartSessionButton
               label={

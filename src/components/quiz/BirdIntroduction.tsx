@@ -2,6 +2,7 @@ import { useEffect } from 'react';
 import type { Bird } from '@/catalog/types';
 import { useMixer } from '@/context/MixerContext';
 import { useServices } from '@/context/ServicesContext';
+import { useLayout } from '@/hooks/useLayout';
 import { useSelectedRecording } from '@/hooks/useSelectedRecording';
 import { BirdImageCard } from '../bird/BirdImageCard';
 import { Columns } from '../Columns';
@@ -9,6 +10,7 @@ import { RecordingCard } from '../detail/RecordingCard';
 import { SongDescription } from '../detail/SongDescription';
 
 export function BirdIntroduction({ bird, shouldAutoplay }: { bird: Bird; shouldAutoplay: boolean }) {
+  const { isLargeText } = useLayout();
   const mixer = useMixer();
   const { screenReader } = useServices();
   const { recording, playRecording } = useSelectedRecording(bird);
@@ -20,7 +22,9 @@ export function BirdIntroduction({ bird, shouldAutoplay }: { bird: Bird; shouldA
   return (
     <Columns
       isCentered
-      first={<BirdImageCard bird={bird} recording={recording} nameVariant="title" />}
+      first={
+        <BirdImageCard bird={bird} recording={recording} nameVariant={isLargeText ? 'bodyStrong' : 'title'} />
+      }
       second={
         <>
           <SongDescription bird={bird} />

@@ -17,7 +17,7 @@ const ROW_TEXT_WIDTH = 112;
 const MIN_THUMBNAIL_SIZE = 30;
 const MAX_ROW_HEIGHT = 120;
 /** With a flatter image the bird is smaller than in a row's thumbnail. */
-const MAX_IMAGE_ASPECT_RATIO = 2.6;
+const MAX_IMAGE_ASPECT_RATIO = 2.2;
 
 /** 'narrow' is beside the answers on a phone in landscape. */
 export type PanelSize = 'small' | 'medium' | 'large' | 'narrow';

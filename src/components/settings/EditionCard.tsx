@@ -32,7 +32,7 @@ export function EditionCard() {
         <PackStatus />
       ) : (
         <Button
-          icon="unlock"
+          icon={isLargeText ? undefined : 'unlock'}
           label={t('edition.unlock', { total })}
           onPress={() => navigation.navigate('Unlock')}
         />

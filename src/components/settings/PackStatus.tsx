@@ -68,11 +68,7 @@ export function PackStatus() {
     return (
       <>
         <Notice message={t(pack ? 'pack.filesMissing' : 'pack.notInstalled')} />
-        <Button
-          icon="download"
-          label={t(pack ? 'pack.downloadAgain' : 'pack.retryDownload')}
-          onPress={startUpdate}
-        />
+        <Button label={t(pack ? 'pack.downloadAgain' : 'pack.retryDownload')} onPress={startUpdate} />
       </>
     );
   }
