@@ -1,4 +1,4 @@
-import { useState, type ReactNode } from 'react';
+import { useState, type ReactNode, type Ref } from 'react';
 import { StyleSheet, TextInput, View, type TextInputProps } from 'react-native';
 import { useColors } from '@/context/ThemeContext';
 import { useAnnouncement } from '@/hooks/useAnnouncement';
@@ -9,6 +9,7 @@ import { Notice } from './Notice';
 import { Text } from './Text';
 
 type Props = Omit<TextInputProps, 'style'> & {
+  ref?: Ref<TextInput>;
   label: string;
   /** An icon replaces the visible label. */
   icon?: IconName;

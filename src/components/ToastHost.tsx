@@ -1,7 +1,7 @@
 import { StyleSheet } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Toast, { type ToastConfig } from 'react-native-toast-message';
-import { spacing } from '@/theme';
+import { sizes, spacing } from '@/theme';
 import { HeroCard } from './Card';
 import { Icon } from './Icon';
 import { Text } from './Text';
@@ -26,7 +26,13 @@ export function ToastHost() {
 }
 
 const styles = StyleSheet.create({
-  toast: { width: '94%', maxWidth: 520 },
+  // The margin keeps the header's Back button reachable.
+  toast: {
+    maxWidth: 520,
+    alignSelf: 'flex-end',
+    marginLeft: sizes.touchTarget + spacing.sm,
+    marginRight: spacing.sm,
+  },
   card: { flexDirection: 'row', alignItems: 'center', paddingVertical: spacing.md },
-  message: { flex: 1 },
+  message: { flexShrink: 1 },
 });

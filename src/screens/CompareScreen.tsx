@@ -24,8 +24,13 @@ export function CompareScreen({ route }: ScreenProps<'Compare'>) {
   const language = useLanguage();
   const { birdIds, isInSession = false } = route.params;
   const comparison = findComparisonTip(useServices().bundledCatalog.comparisonTips, birdIds);
-  const [first, second] = resolveBirdIds(birdIds, useCatalog().birdsById).map((bird) => (
-    <ComparedBird key={bird.id} bird={bird} hasDescription={!comparison} />
+  const birds = resolveBirdIds(birdIds, useCatalog().birdsById);
+  // One frequency axis makes the pitches comparable.
+  const maxHz = Math.max(
+    ...birds.flatMap((bird) => bird.recordings).map(({ spectrogramMaxHz }) => spectrogramMaxHz),
+  );
+  const [first, second] = birds.map((bird) => (
+    <ComparedBird key={bird.id} bird={bird} maxHz={maxHz} hasDescription={!comparison} />
   ));
 
   return (
@@ -51,7 +56,15 @@ export function CompareScreen({ route }: ScreenProps<'Compare'>) {
   );
 }
 
-function ComparedBird({ bird, hasDescription }: { bird: Bird; hasDescription: boolean }) {
+function ComparedBird({
+  bird,
+  maxHz,
+  hasDescription,
+}: {
+  bird: Bird;
+  maxHz: number;
+  hasDescription: boolean;
+}) {
   const { isTablet } = useLayout();
   const { recording, playRecording } = useSelectedRecording(bird);
   return (
@@ -62,7 +75,7 @@ function ComparedBird({ bird, hasDescription }: { bird: Bird; hasDescription: bo
         ) : (
           <PlayableBirdCard bird={bird} recording={recording} />
         )}
-        <RecordingCard bird={bird} recording={recording} onSelect={playRecording} />
+        <RecordingCard bird={bird} recording={recording} maxHz={maxHz} onSelect={playRecording} />
       </Card>
       {(hasDescription || isTablet) && <SongDescription bird={bird} />}
     </>

@@ -1,4 +1,5 @@
-import { useState } from 'react';
+import { useEffect, useRef, useState } from 'react';
+import type { TextInput } from 'react-native';
 import { Button } from '@/components/Button';
 import { ButtonRow } from '@/components/ButtonRow';
 import { Columns } from '@/components/Columns';
@@ -41,6 +42,12 @@ function ExamPlay({ session, round, isResumed }: ActiveRound & { isResumed: bool
   const isStopped = useStore(mixer.mixStatus) === 'stopped';
   const remainingPlayCount = countRemainingReplays(session, round);
   const typedAnswer = text.trim();
+
+  const inputRef = useRef<TextInput>(null);
+  useEffect(() => {
+    // A screen reader starts each round at its heading.
+    if (!screenReader.isEnabled.getState()) inputRef.current?.focus();
+  }, [round.index, screenReader]);
 
   function startPlay() {
     mixer.playMix();
@@ -92,10 +99,10 @@ function ExamPlay({ session, round, isResumed }: ActiveRound & { isResumed: bool
               value={text}
               onChangeText={setText}
               maxLength={MAX_ANSWER_LENGTH}
-              autoFocus={!screenReader.isEnabled.getState()}
+              ref={inputRef}
               autoComplete="off"
               enterKeyHint="next"
-              submitBehavior="submit"
+              blurOnSubmit={false}
               onSubmitEditing={() => typedAnswer !== '' && submitAnswer(typedAnswer)}
             />
             <Notice message={t('exam.typeText')} />

@@ -32,6 +32,10 @@ export function ListPasteScreen() {
     ...new Set([...entries.birdIds, ...selectedBirdIds.filter((id) => candidateBirdIds.includes(id))]),
   ];
 
+  const unresolvedCount = entries.ambiguousEntries.filter(
+    (entry) => !entry.candidateBirdIds.some((id) => birdIds.includes(id)),
+  ).length;
+
   const textField = (
     <TextField
       multiline
@@ -81,6 +85,7 @@ export function ListPasteScreen() {
       title={t('paste.title')}
       layout="wide"
       birdIds={birdIds}
+      warning={unresolvedCount > 0 ? t('paste.unresolved', { count: unresolvedCount }) : undefined}
       hasUnsavedBirds={text !== ''}
       renderContent={(nameField) => (
         <Columns

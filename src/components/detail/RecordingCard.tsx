@@ -10,9 +10,9 @@ import { Chip } from '../Chip';
 import { Text } from '../Text';
 import { Spectrogram } from './Spectrogram';
 
-type Props = { bird: Bird; recording: Recording; onSelect: (recording: Recording) => void };
+type Props = { bird: Bird; recording: Recording; onSelect: (recording: Recording) => void; maxHz?: number };
 
-export function RecordingCard({ bird, recording, onSelect }: Props) {
+export function RecordingCard({ bird, recording, onSelect, maxHz = recording.spectrogramMaxHz }: Props) {
   const { t } = useTranslation();
   const mixer = useMixer();
   const [isLooping, setIsLooping] = useState(false);
@@ -37,7 +37,7 @@ export function RecordingCard({ bird, recording, onSelect }: Props) {
 
   return (
     <Card style={styles.card}>
-      <Spectrogram key={recording.id} recording={recording} playbackRate={playbackRate} />
+      <Spectrogram key={recording.id} recording={recording} playbackRate={playbackRate} maxHz={maxHz} />
       <View style={styles.controls}>
         <ScrollView horizontal showsHorizontalScrollIndicator={false} contentContainerStyle={styles.controls}>
           {bird.recordings.map((option) => (

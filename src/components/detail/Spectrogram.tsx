@@ -23,7 +23,14 @@ const HEIGHT = 124;
 /** The view scrolls on when the playhead has crossed this fraction of it. */
 const PAGE_FRACTION = 0.85;
 
-export function Spectrogram({ recording, playbackRate }: { recording: Recording; playbackRate: number }) {
+type Props = {
+  recording: Recording;
+  playbackRate: number;
+  /** Top of the frequency axis; at least the recording's own. */
+  maxHz: number;
+};
+
+export function Spectrogram({ recording, playbackRate, maxHz }: Props) {
   const { t } = useTranslation();
   const colors = useColors();
   const mixer = useMixer();
@@ -32,7 +39,7 @@ export function Spectrogram({ recording, playbackRate }: { recording: Recording;
   const scrollViewRef = useAnimatedRef<Animated.ScrollView>();
   const pageWidth = useSharedValue(0);
   const pressedSec = useRef(0);
-  const maxKhz = recording.spectrogramMaxHz / 1000;
+  const maxKhz = maxHz / 1000;
 
   useAnimatedReaction(
     () => (pageWidth.get() > 0 ? Math.floor((positionSec.get() * WIDTH_PER_SECOND) / pageWidth.get()) : 0),
@@ -86,7 +93,7 @@ export function Spectrogram({ recording, playbackRate }: { recording: Recording;
             accessibilityLabel=""
             contentFit="fill"
             tintColor={colors.text}
-            style={StyleSheet.absoluteFill}
+            style={[styles.image, { height: (HEIGHT * recording.spectrogramMaxHz) / maxHz }]}
           />
           <Animated.View style={[styles.playhead, { backgroundColor: colors.warning }, playheadStyle]} />
         </Touchable>
@@ -101,6 +108,7 @@ const styles = StyleSheet.create({
   viewport: { borderRadius: radii.chip },
   // With 'box-only', locationX is relative to the plot and not to the child under the finger.
   plot: { height: HEIGHT, overflow: 'hidden', pointerEvents: 'box-only' },
+  image: { position: 'absolute', left: 0, right: 0, bottom: 0 },
   gridLine: { position: 'absolute', left: 0, right: 0, height: 1 },
   playhead: { width: 2, height: HEIGHT },
 });

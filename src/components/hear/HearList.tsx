@@ -5,6 +5,7 @@ import { getSectionLetter } from '@/catalog/collation';
 import type { Bird, Language } from '@/catalog/types';
 import { useCatalog } from '@/context/CatalogContext';
 import { useLanguage, useTranslation } from '@/context/LanguageContext';
+import { useAnnouncement } from '@/hooks/useAnnouncement';
 import { useStableCallback } from '@/hooks/useStableCallback';
 import { spacing } from '@/theme';
 import { EmptyState } from '../EmptyState';
@@ -37,6 +38,8 @@ export const HearList = memo(function HearList({ selectedBirdId, onSelect, onOpe
     () => (isSearching ? birds : insertSectionLetters(birds, language)),
     [birds, isSearching, language],
   );
+
+  useAnnouncement(birds.length === 0 ? t('search.noResults') : null);
 
   const listRef = useRef<FlatList<Bird | string>>(null);
   const changeCriteria = useStableCallback((changes: Partial<typeof NO_CRITERIA>) => {

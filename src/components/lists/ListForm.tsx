@@ -7,6 +7,7 @@ import { MAX_LIST_NAME_LENGTH, upsertBirdList, type BirdList } from '@/practice/
 import { createId } from '@/quiz/random';
 import { Button } from '../Button';
 import { LeaveGuard } from '../LeaveGuard';
+import { Notice } from '../Notice';
 import { Screen } from '../Screen';
 import { TextField } from '../TextField';
 
@@ -15,11 +16,20 @@ type Props = Pick<ComponentProps<typeof Screen>, 'title' | 'layout'> & {
   savedList?: BirdList;
   birdIds: string[];
   hasUnsavedBirds: boolean;
+  /** Shown above Save. */
+  warning?: string;
   renderContent: (nameField: ReactNode) => ReactNode;
 };
 
 /** The screen around the two ways to fill a list: its name, Save, and the confirmation before changes are lost. */
-export function ListForm({ savedList, birdIds, hasUnsavedBirds, renderContent, ...screenProps }: Props) {
+export function ListForm({
+  savedList,
+  birdIds,
+  hasUnsavedBirds,
+  warning,
+  renderContent,
+  ...screenProps
+}: Props) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { getNow, random } = useServices();
@@ -31,8 +41,8 @@ export function ListForm({ savedList, birdIds, hasUnsavedBirds, renderContent, .
 
   function saveList() {
     lists.update((current) => upsertBirdList(current, { id, name: name.trim() || defaultName, birdIds }));
-    const createAction = savedList ? StackActions.popTo : StackActions.replace;
-    navigation.dispatch(createAction('ListDetail', { listId: id }));
+    if (savedList) navigation.dispatch(StackActions.popTo('ListDetail', { listId: id }));
+    else navigation.dispatch(StackActions.replace('ListDetail', { listId: id }));
   }
 
   return (
@@ -40,11 +50,14 @@ export function ListForm({ savedList, birdIds, hasUnsavedBirds, renderContent, .
       <Screen
         {...screenProps}
         footer={
-          <Button
-            label={t('lists.save', { count: birdIds.length })}
-            isDisabled={birdIds.length === 0}
-            onPress={saveList}
-          />
+          <>
+            {warning && <Notice isError message={warning} />}
+            <Button
+              label={t('lists.save', { count: birdIds.length })}
+              isDisabled={birdIds.length === 0}
+              onPress={saveList}
+            />
+          </>
         }
       >
         {renderContent(

@@ -29,6 +29,7 @@ export function FeedbackPanel({ round, size, style }: Props) {
   const targetCount = round.targetBirdIds.length;
   const { isLargeText } = useLayout();
   const feedback = formatRoundFeedback(round, getBirdName, t);
+  const hasPenalty = score < listBirdIdsByOutcome(round, 'correct').length;
   const isLarge = size === 'large';
 
   return (
@@ -48,7 +49,7 @@ export function FeedbackPanel({ round, size, style }: Props) {
       )}
       {(targetCount <= MAX_TARGET_COUNT_WITH_HINT || isLarge) && (
         <Text variant="caption" color="textSecondary" isCentered={isLarge}>
-          {t('feedback.hint')}
+          {t(hasPenalty ? 'feedback.penaltyHint' : 'feedback.hint')}
         </Text>
       )}
     </Card>

@@ -25,10 +25,11 @@ export function StartSessionButton({ request, shouldReplaceScreen = false, ...bu
   const [runningMode, setRunningMode] = useState<SessionRequest['mode'] | null>(null);
 
   function startSession() {
-    const createAction = shouldReplaceScreen ? StackActions.replace : StackActions.push;
+    const routeName = getPlayRouteName(request.mode);
     setRunningMode(null);
     dispatch({ type: 'startSession', request });
-    navigation.dispatch(createAction(getPlayRouteName(request.mode), { isResumed: false }));
+    if (shouldReplaceScreen) navigation.dispatch(StackActions.replace(routeName, { isResumed: false }));
+    else navigation.navigate(routeName, { isResumed: false });
   }
 
   function requestSession() {
