@@ -65,12 +65,12 @@ function ComparedBird({
   maxHz: number;
   hasDescription: boolean;
 }) {
-  const { isTablet } = useLayout();
+  const { isTablet, hasColumnSpace } = useLayout();
   const { recording, playRecording } = useSelectedRecording(bird);
   return (
     <>
       <Card style={styles.card}>
-        {isTablet ? (
+        {isTablet && hasColumnSpace ? (
           <BirdImageCard bird={bird} recording={recording} />
         ) : (
           <PlayableBirdCard bird={bird} recording={recording} />
